@@ -1,0 +1,5 @@
+import type { EpochMs } from '../model';
+
+export interface Clock {
+  now(): EpochMs;
+}
