@@ -53,7 +53,7 @@ module.exports = {
   maxWorkers: 1,
   testTimeout: 60_000,
   projects: [
-    createNodeProject('unit', ['domain/src', 'functions/src', 'dev']),
+    createNodeProject('unit', ['domain/src', 'functions/src', 'dev', 'tests/native']),
     createNodeProject('server', [
       'tests/server',
       'tests/rules',
