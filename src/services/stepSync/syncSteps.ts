@@ -49,10 +49,14 @@ export function syncSteps(
     const { storage, healthStore, clock } = services;
     const { userId, participations } = request;
     const nowMs = clock.now();
-    const access = await getStepAccess(services, userId);
     const previousTotals = (await readDayTotals(storage, userId)).filter((total) =>
       isTotalNeeded(total, participations),
     );
+    const access = await getStepAccess(services, userId).catch(async (error: unknown) => {
+      // Totals that are already queued do not need the health store.
+      if (request.isOnline) await uploadQueue(services, userId, previousTotals);
+      throw error;
+    });
     const { totals, failedReadCount } = await readChallengeDays({
       healthStore,
       participations: canReadSteps(access)
@@ -62,7 +66,7 @@ export function syncSteps(
       nowMs,
     });
     sortByUrgency(totals, participations);
-    await writeDayTotals(storage, userId, totals);
+    await storeTotals(storage, userId, totals);
     const uploadCount = request.isOnline ? await uploadQueue(services, userId, totals) : 0;
     return { access, totals, uploadCount, failedReadCount };
   });
@@ -110,6 +114,11 @@ function sortByUrgency(totals: DayTotal[], participations: Participation[]): voi
   totals.sort((a, b) => getCutoffMs(a) - getCutoffMs(b) || a.dayIndex - b.dayIndex);
 }
 
+/** A failed write must not stop the uploads. The next sync reads the totals again. */
+function storeTotals(storage: KeyValueStorage, userId: string, totals: DayTotal[]): Promise<void> {
+  return writeDayTotals(storage, userId, totals).catch(() => undefined);
+}
+
 /** Updates `totals` in place and stores it after each answer. A failed upload stays queued. */
 async function uploadQueue(
   services: StepSyncServices,
@@ -125,7 +134,7 @@ async function uploadQueue(
     const result = await uploadDayTotal(services, total).catch(() => total);
     if (result.status === 'counted') uploadCount++;
     totals[index] = result;
-    await writeDayTotals(services.storage, userId, totals);
+    await storeTotals(services.storage, userId, totals);
   }
   return uploadCount;
 }
