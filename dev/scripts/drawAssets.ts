@@ -1,8 +1,10 @@
 // Draws the icons and the splash image in assets/. Run with `npx tsx dev/scripts/drawAssets.ts`.
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { chromium } from 'playwright-core';
+
+import { findChromium } from './launcher/prerequisites';
+import { runScript } from './launcher/script';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets');
 const FOOTPRINT_COLOR = '#0B1120';
@@ -46,10 +48,7 @@ const ASSETS = [
 ];
 
 async function drawAssets(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath:
-      process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-  });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const { fileName, sizePx, drawing } of ASSETS) {
@@ -64,4 +63,4 @@ async function drawAssets(): Promise<void> {
   }
 }
 
-void drawAssets();
+runScript(drawAssets);

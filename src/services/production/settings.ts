@@ -17,10 +17,8 @@ const environmentSchema = z.object({
     .optional(),
 });
 
-export type Environment = Record<string, string | undefined>;
-
 /** Throws an error that names every missing or invalid variable of `environment`. */
-export function parseSettings(environment: Environment) {
+export function parseSettings(environment: Record<string, string | undefined>) {
   const result = environmentSchema.safeParse(environment);
   if (!result.success) {
     const problems = result.error.issues.map((issue) => {

@@ -1,0 +1,14 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type { Connectivity } from '../appServices';
+
+/** Call it before anything else uses NetInfo: `configure` removes the existing listeners. */
+export function createConnectivity(): Connectivity {
+  // By default NetInfo polls a Google host. With that off, `isInternetReachable` has no meaning.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    // An unknown state counts as online, so that the app attempts the request.
+    subscribe: (listener) =>
+      NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+  };
+}
