@@ -10,8 +10,13 @@ export async function buildFunctions(): Promise<void> {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    external: ['firebase-admin', 'firebase-functions', 'luxon', 'nodemailer'],
-    loader: { '.woff2': 'base64' },
+    external: [
+      'firebase-admin',
+      'firebase-functions',
+      'luxon',
+      'nodemailer',
+      '@fontsource-variable/comfortaa',
+    ],
     logLevel: 'warning',
   });
 }

@@ -16,7 +16,7 @@ export interface ProviderBehavior {
   refunds: ProviderOutcome;
   /** `fail` also moves the payout account to `pending`, as a bank's rejection would. */
   payouts: ProviderOutcome;
-  /** Every read of a payment, transfer, account or subscription. Only `succeed` answers. */
+  /** Every provider read, and canceling a payment. Only `succeed` answers. */
   lookups: ProviderOutcome;
 }
 

@@ -23,6 +23,8 @@ export interface User {
   subscriptionEndsAt: EpochMs | null;
   createdAt: EpochMs;
   deletingAt: EpochMs | null;
+  /** Server only. Written with each new entry, so that one user's joins and deletion serialize. */
+  lastJoinedAt?: EpochMs;
 }
 
 /** The fields that identify a challenge in a list. */
@@ -88,6 +90,8 @@ export interface DayResult {
   /** Null on a day that settlement recorded as 0 steps because it had no upload. */
   submittedAt: EpochMs | null;
   met: boolean;
+  /** Set by the operator with a corrected total. Uploads then leave the day unchanged. */
+  isCorrected?: boolean;
 }
 
 export type EntryState =
@@ -131,6 +135,10 @@ export interface Entry {
   transfer: Transfer | null;
   /** Null until the owner has opened the entry's result. */
   resultSeenAt: EpochMs | null;
+  /** Server only. The instant at which `transfer` was created. */
+  owedSince?: EpochMs;
+  /** Set by the operator. While it is true, no refund or payout is sent. */
+  isTransferHeld?: boolean;
   nextActionAt: EpochMs | null;
 }
 
