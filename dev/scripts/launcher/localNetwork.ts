@@ -4,12 +4,12 @@ import { networkInterfaces } from 'node:os';
 import { pipeline } from 'node:stream';
 
 import { DEV_HOST } from '../../shared/devApi';
-import { registerCleanup, ScriptError } from './script';
+import { getEnvironmentVariable, registerCleanup, ScriptError } from './script';
 
 /** Returns `DEV_LAN_ADDRESS` if it is set, and otherwise this computer's first external address. */
 export function getLanAddress(): string {
   const address =
-    process.env.DEV_LAN_ADDRESS ??
+    getEnvironmentVariable('DEV_LAN_ADDRESS') ??
     Object.values(networkInterfaces())
       .flat()
       .find((assignment) => assignment?.family === 'IPv4' && !assignment.internal)?.address;

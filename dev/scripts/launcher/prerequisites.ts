@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import which from 'which';
 
 import { DEV_HOST } from '../../shared/devApi';
-import { ScriptError } from './script';
+import { getEnvironmentVariable, ScriptError } from './script';
 
 const FIREBASE_CLI_VERSION = '14.27.0';
 const MIN_JAVA_VERSION = 17;
@@ -51,8 +51,8 @@ export function checkPorts(ports: PortsByServerName): Promise<string | null>[] {
 
 /** Returns `CHROMIUM_PATH` if it is set, and otherwise the first Chromium on PATH. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH } = process.env;
-  for (const command of CHROMIUM_PATH ? [CHROMIUM_PATH] : CHROMIUM_COMMANDS) {
+  const configuredPath = getEnvironmentVariable('CHROMIUM_PATH');
+  for (const command of configuredPath ? [configuredPath] : CHROMIUM_COMMANDS) {
     const executablePath = which.sync(command, { nothrow: true });
     if (executablePath) return executablePath;
   }

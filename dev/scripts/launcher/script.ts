@@ -1,5 +1,6 @@
 import { constants } from 'node:os';
 import path from 'node:path';
+import { env } from 'node:process';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
 export const ARTIFACTS_DIRECTORY = path.join(ROOT_DIRECTORY, 'artifacts');
@@ -8,6 +9,10 @@ type Cleanup = () => Promise<unknown>;
 
 /** An expected failure. `runScript` prints its message without a stack trace. */
 export class ScriptError extends Error {}
+
+export function getEnvironmentVariable(name: string): string | undefined {
+  return env[name] as string | undefined;
+}
 
 const pendingCleanups = new Set<Cleanup>();
 
