@@ -10,3 +10,27 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// jest-expo's mocks of these native modules return nothing.
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-clipboard', () => {
+  let text = '';
+  return {
+    getStringAsync: async () => text,
+    setStringAsync: async (newText) => {
+      text = newText;
+      return true;
+    },
+  };
+});
+jest.mock('expo-linking', () => {
+  const { DeviceEventEmitter } = require('react-native');
+  return {
+    ...jest.requireActual('expo-linking'),
+    getInitialURL: jest.fn(async () => null),
+    addEventListener: (type, listener) => DeviceEventEmitter.addListener(type, listener),
+  };
+});
