@@ -1,19 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { HealthStore } from '@stakewalk/domain';
-import { onAuthStateChanged } from 'firebase/auth';
+import type { HealthStore, User } from '@stakewalk/domain';
+import { onAuthStateChanged, type User as AuthUser } from 'firebase/auth';
 import { z } from 'zod';
 
 import type { AppServices } from '@/services/appServices';
+import { findDocument } from '@/services/firebase/documents';
 import { readStoredJson } from '@/services/userStorage';
 
-import { createFakeServices } from '../fakes/createFakeServices';
+import { createFakeServices, notifyAppFocus } from '../fakes/createFakeServices';
 import { createDevControls, type DevControls } from '../fakes/devControls';
 import { installOfflineFetch } from '../fakes/fakeConnectivity';
 import type { FakeContext } from '../fakes/fakeContext';
 import { createFakeStore, type FakeStore } from '../fakes/fakeState';
 import { createSheetStore } from '../fakes/sheetStore';
 import { createLoginStepHistory } from '../seed/testLogins';
-import { createEmulatorClient } from '../shared/emulatorClient';
+import { createEmulatorClient, getOwnerClient } from '../shared/emulatorClient';
 import { loadClock } from '../shared/fakeClock';
 import { authPersistence, backendHost, deviceHealthStore } from './platform';
 
@@ -44,7 +45,9 @@ export async function createDevRuntime(): Promise<DevRuntime> {
       persistence: authPersistence,
     }),
   };
-  loadStepHistoryOnSignIn(context);
+  onAuthStateChanged(context.firebase.auth, (authUser) => {
+    if (authUser) void loadStepHistory(context, authUser);
+  });
 
   const fakeServices = createFakeServices(context, {
     storage: AsyncStorage,
@@ -64,15 +67,17 @@ async function loadFakeStore(): Promise<FakeStore> {
   return store;
 }
 
-/** Each account gets its own history, dated from its creation, which is the time of seeding. */
-function loadStepHistoryOnSignIn({ firebase, store }: FakeContext): void {
-  onAuthStateChanged(firebase.auth, (user) => {
-    if (!user?.metadata.creationTime) return;
-    const stepHistoryKey = `${user.uid} ${user.metadata.creationTime}`;
-    if (store.getState().stepHistoryKey === stepHistoryKey) return;
-    const stepSamples = createLoginStepHistory(user.email, Date.parse(user.metadata.creationTime));
-    store.setState({ stepHistoryKey, stepSamples });
-  });
+/** Each account gets its own history, dated from its first sign-in, which is when it was seeded. */
+async function loadStepHistory({ host, store }: FakeContext, authUser: AuthUser): Promise<void> {
+  if (store.getState().stepHistoryUserId === authUser.uid) return;
+  // The previous account's steps must not be uploaded while the profile loads.
+  store.setState({ stepHistoryUserId: null, stepSamples: [] });
+  const user = await findDocument<User>(getOwnerClient(host), `users/${authUser.uid}`);
+  const { creationTime } = authUser.metadata;
+  if (!user || !creationTime) return;
+  const stepSamples = createLoginStepHistory(user.email, Date.parse(creationTime));
+  store.setState({ stepHistoryUserId: user.id, stepSamples });
+  notifyAppFocus();
 }
 
 /** On a phone, each call goes to the real store unless the panel has selected the fake. */

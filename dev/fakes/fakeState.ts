@@ -12,8 +12,8 @@ export interface FakeState {
   stepAccessAfterRequest: StepAccess;
   isStepReadFailing: boolean;
   stepSamples: StepSample[];
-  /** Identifies the account for which the dev entry generated `stepSamples`. */
-  stepHistoryKey: string | null;
+  /** The account for which the dev entry generated `stepSamples`. */
+  stepHistoryUserId: string | null;
   /** On a phone, selects the fake in place of the real health store. */
   isFakeHealthStoreSelected: boolean;
   paymentOutcome: PaymentOutcome['kind'];
@@ -35,7 +35,7 @@ export function createFakeStore(initialState: Partial<FakeState> = {}): FakeStor
     stepAccessAfterRequest: 'granted',
     isStepReadFailing: false,
     stepSamples: [],
-    stepHistoryKey: null,
+    stepHistoryUserId: null,
     isFakeHealthStoreSelected: false,
     paymentOutcome: 'succeed',
     declineMessage: 'Your card was declined.',

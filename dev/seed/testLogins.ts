@@ -45,7 +45,7 @@ export const TEST_LOGINS = Object.entries<TestLogin>(testLogins).map(([name, log
 const DEFAULT_LOGIN: TestLogin = { usualSteps: 7_400 };
 
 /** The health store's content for an account. The seed uploads totals from the same samples. */
-export function createLoginStepHistory(email: string | null, seededAtMs: EpochMs): StepSample[] {
+export function createLoginStepHistory(email: string, seededAtMs: EpochMs): StepSample[] {
   const { usualSteps, stepsByOffsetDays } =
     TEST_LOGINS.find((login) => login.email === email) ?? DEFAULT_LOGIN;
   return createStepHistory(seededAtMs, (offsetDays) => {

@@ -13,6 +13,9 @@ import {
 const EQUALITY_QUERIES: EqualityQuery[] = [
   { collectionGroup: 'entries', fieldPaths: ['userId', 'state'] },
   { collectionGroup: 'entries', fieldPaths: ['userId', 'resultSeenAt'] },
+  { collectionGroup: 'entries', fieldPaths: ['userId', 'outcome'] },
+  { collectionGroup: 'entries', fieldPaths: ['state', 'outcome'] },
+  { collectionGroup: 'entries', fieldPaths: ['state', 'outcome', 'isFinal'] },
 ];
 
 interface IndexUsage {
