@@ -88,10 +88,10 @@ export const baseConfig: ExpoConfig = {
 
 /** Throws if a production setting is missing, which stops a prebuild, a build or an export. */
 export default function createProductionConfig(): ExpoConfig {
-  const inviteUrl = new URL(`${parseSettings(process.env).inviteBaseUrl}/invite/`);
+  const { host } = new URL(parseSettings(process.env).inviteBaseUrl);
   return {
     ...baseConfig,
-    ios: { ...baseConfig.ios, associatedDomains: [`applinks:${inviteUrl.host}`] },
+    ios: { ...baseConfig.ios, associatedDomains: [`applinks:${host}`] },
     android: {
       ...baseConfig.android,
       intentFilters: [
@@ -99,7 +99,7 @@ export default function createProductionConfig(): ExpoConfig {
           action: 'VIEW',
           autoVerify: true,
           category: ['BROWSABLE', 'DEFAULT'],
-          data: [{ scheme: 'https', host: inviteUrl.host, pathPrefix: inviteUrl.pathname }],
+          data: [{ scheme: 'https', host, pathPrefix: '/invite/' }],
         },
       ],
     },

@@ -8,7 +8,7 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_APP_ID: requiredText,
   EXPO_PUBLIC_INVITE_BASE_URL: z
     .string()
-    .regex(/^https:\/\/[\w.-]+(\/[\w.-]+)*\/?$/, 'must be an https URL without a port or query')
+    .regex(/^https:\/\/[\w.-]+\/?$/, 'must be an https URL without a port, path or query')
     .transform((url) => url.replace(/\/$/, '')),
   EXPO_PUBLIC_SUPPORT_EMAIL: z.email('must be an email address'),
   EXPO_PUBLIC_BUGSNAG_API_KEY: z
