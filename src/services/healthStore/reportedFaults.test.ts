@@ -1,5 +1,5 @@
-// Each test reproduces a fault that users of another step app reported. docs/steps.md has the
-// sources. Faults 11 and 12 concern one platform and are in that adapter's test file.
+// Each test reproduces a fault that users of another step app reported.
+// Faults 11 and 12 concern one platform and are in that adapter's test file.
 import { runInThisContext } from 'node:vm';
 
 import fc from 'fast-check';
@@ -108,22 +108,25 @@ test('fault 6: a manual record that begins before the day is found and excluded'
   expect(await readFirstDay()).toBe(300);
 });
 
-test('fault 7: the day on which Amsterdam leaves summer time is one 25-hour day', async () => {
-  realEnvironment.TZ = 'Europe/Amsterdam';
-  addParticipation({
-    dayBoundariesMs: ['2027-10-31T00:00+02:00', '2027-11-01T00:00+01:00'].map(Date.parse),
-  });
-  addHourOfSteps(100, '2027-10-31T00:00+02:00');
-  addHourOfSteps(200, '2027-10-31T02:00+02:00');
-  addHourOfSteps(400, '2027-10-31T02:00+01:00');
-  addHourOfSteps(800, '2027-10-31T23:00+01:00');
-  addHourOfSteps(1_600, '2027-11-01T00:00+01:00');
-  setNow(Date.parse('2027-11-01T08:00+01:00'));
+test.each(['Europe/Amsterdam', 'Asia/Tokyo'])(
+  'fault 7: the day on which Amsterdam leaves summer time is one 25-hour day on a phone in %s',
+  async (timeZone) => {
+    realEnvironment.TZ = timeZone;
+    addParticipation({
+      dayBoundariesMs: ['2027-10-31T00:00+02:00', '2027-11-01T00:00+01:00'].map(Date.parse),
+    });
+    addHourOfSteps(100, '2027-10-31T00:00+02:00');
+    addHourOfSteps(200, '2027-10-31T02:00+02:00');
+    addHourOfSteps(400, '2027-10-31T02:00+01:00');
+    addHourOfSteps(800, '2027-10-31T23:00+01:00');
+    addHourOfSteps(1_600, '2027-11-01T00:00+01:00');
+    setNow(Date.parse('2027-11-01T08:00+01:00'));
 
-  await runSync();
+    await runSync();
 
-  expect(listUploads()).toEqual([[0, 1_500]]);
-});
+    expect(listUploads()).toEqual([[0, 1_500]]);
+  },
+);
 
 describe('a challenge in Pacific time', () => {
   beforeEach(() => {

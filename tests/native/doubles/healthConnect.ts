@@ -1,5 +1,5 @@
 // Replaces react-native-health-connect. It follows HealthConnectManager.kt and ReactStepsRecord.kt,
-// and for Health Connect itself the reports that docs/steps.md lists.
+// and for Health Connect itself the assumptions that docs/steps.md lists.
 import type * as HealthConnect from 'react-native-health-connect';
 
 import { aggregateRecords, healthDevice, startQuery, type StoredRecord } from './healthDevice';

@@ -1,5 +1,5 @@
 // Replaces @kingstinct/react-native-healthkit. It follows QuantityTypeModule.swift and
-// CoreModule.swift, and for HealthKit itself the reports that docs/steps.md lists.
+// CoreModule.swift, and for HealthKit itself the assumptions that docs/steps.md lists.
 import type * as HealthKit from '@kingstinct/react-native-healthkit';
 
 import { aggregateRecords, healthDevice, startQuery, type StoredRecord } from './healthDevice';
