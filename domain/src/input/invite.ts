@@ -11,7 +11,7 @@ const GROUP = `[${INVITE_CODE_ALPHABET}]{${GROUP_LENGTH}}`;
 const WHOLE_CODE = new RegExp(`^${GROUP}${GROUP}$`, 'i');
 const CODE_IN_LINK = new RegExp(`/invite/(${GROUP}${GROUP})\\b`, 'i');
 /** Inside a sentence, only capitals or a digit distinguish a code from an eight-letter word. */
-const CAPITALIZED_CODE = new RegExp(`\\b${GROUP}[ -]?${GROUP}\\b`);
+const CAPITALIZED_CODE = new RegExp(`\\b${GROUP}[ -]?${GROUP}\\b`, 'g');
 const CODE_WITH_DIGIT = new RegExp(`\\b(?=[a-z-]{0,8}\\d)${GROUP}-?${GROUP}\\b`, 'i');
 
 /** Returns the code in an invite link, or null if `text` contains no invite link. */
@@ -19,13 +19,18 @@ export function findInviteCodeInLink(text: string): string | null {
   return CODE_IN_LINK.exec(text)?.[1]?.toUpperCase() ?? null;
 }
 
+/** Prefers a match with a digit, because two capitalized words can look like a code. */
+function findInviteCodeInSentence(text: string): string | undefined {
+  const matches: string[] = text.match(CAPITALIZED_CODE) ?? [];
+  return matches.find((match) => /\d/.test(match)) ?? CODE_WITH_DIGIT.exec(text)?.[0] ?? matches[0];
+}
+
 /** Accepts a code, an invite link, or a message that contains either. */
 export const inviteCodeSchema = createTextSchema<string>((text) => {
   const code =
     findInviteCodeInLink(text) ??
     WHOLE_CODE.exec(removeCodeSeparators(text))?.[0] ??
-    CAPITALIZED_CODE.exec(text)?.[0] ??
-    CODE_WITH_DIGIT.exec(text)?.[0];
+    findInviteCodeInSentence(text);
   return code ? { value: removeCodeSeparators(code).toUpperCase() } : { error: 'invite_invalid' };
 });
 
