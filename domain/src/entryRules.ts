@@ -1,5 +1,5 @@
-import { getDayRange } from './challengeRules';
-import type { DayResult, Entry, EpochMs, Schedule } from './model';
+import { canUploadSteps, getDayRange, getEndMs } from './challengeRules';
+import type { Challenge, DayResult, Entry, EpochMs, Schedule } from './model';
 
 type EntryResults = Pick<Entry, 'dayResults'>;
 
@@ -42,4 +42,20 @@ export function isStakeHeld(entry: Pick<Entry, 'state' | 'outcome'>): boolean {
 /** True from the outcome until the provider confirms the refund or payout. */
 export function isMoneyOwed(entry: Pick<Entry, 'transfer'>): boolean {
   return entry.transfer !== null && entry.transfer.status !== 'completed';
+}
+
+/** True if the entry is scored with the others: it is staked, or settlement decided its outcome. */
+export function isCompeting(entry: Pick<Entry, 'state' | 'outcome'>): boolean {
+  if (entry.outcome === null) return entry.state === 'staked';
+  return entry.outcome !== 'canceled' && entry.outcome !== 'excluded';
+}
+
+/** True from the end of the last day until the entry is final or uploads close. */
+export function canConfirmSteps(entry: Entry, challenge: Challenge, nowMs: EpochMs): boolean {
+  return (
+    isStakeHeld(entry) &&
+    !entry.isFinal &&
+    nowMs >= getEndMs(challenge) &&
+    canUploadSteps(challenge, nowMs)
+  );
 }

@@ -3,7 +3,7 @@ import {
   type ChallengeStats,
   type Entry,
   type EntryState,
-  isStakeHeld,
+  isCompeting,
   sumEntrySteps,
 } from '@stakewalk/domain';
 import {
@@ -27,7 +27,7 @@ export interface Participation {
   entry: Entry;
   challenge: Challenge;
   participantCount: number;
-  /** Set while the entry is staked in a race. */
+  /** Set in a race that the entry takes or took part in. */
   raceRank: number | null;
 }
 
@@ -51,18 +51,22 @@ export async function fetchCurrentParticipations(
   return Promise.all(entries.map((entry) => fetchParticipation(firebase, entry)));
 }
 
-export async function fetchParticipation(
-  firebase: FirebaseClient,
-  entry: Entry,
-): Promise<Participation> {
-  const isRacing = entry.challengeType === 'race' && isStakeHeld(entry);
+async function fetchParticipation(firebase: FirebaseClient, entry: Entry): Promise<Participation> {
   const [challenge, participantCount, raceRank] = await Promise.all([
-    findDocument<Challenge>(firebase, `challenges/${entry.challengeId}`),
+    fetchChallenge(firebase, entry.challengeId),
     fetchParticipantCount(firebase, entry.challengeId),
-    isRacing ? fetchRaceRank(firebase, entry.challengeId, sumEntrySteps(entry)) : null,
+    fetchOwnRaceRank(firebase, entry),
   ]);
-  if (!challenge) throw new Error(`Challenge ${entry.challengeId} of entry ${entry.id} is missing`);
   return { entry, challenge, participantCount, raceRank };
+}
+
+export async function fetchChallenge(
+  firebase: FirebaseClient,
+  challengeId: string,
+): Promise<Challenge> {
+  const challenge = await findDocument<Challenge>(firebase, `challenges/${challengeId}`);
+  if (!challenge) throw new Error(`Challenge ${challengeId} does not exist`);
+  return challenge;
 }
 
 export async function fetchParticipantCount(
@@ -73,13 +77,13 @@ export async function fetchParticipantCount(
   return stats?.participantCount ?? 0;
 }
 
-/** Equal totals share a rank. */
-export async function fetchRaceRank(
+/** Returns null unless `entry` takes or took part in a race. Equal totals share a rank. */
+export async function fetchOwnRaceRank(
   { firestore }: FirebaseClient,
-  challengeId: string,
-  totalSteps: number,
-): Promise<number> {
-  const participants = collection(firestore, `challenges/${challengeId}/participants`);
-  const snapshot = await getCount(query(participants, where('totalSteps', '>', totalSteps)));
-  return snapshot.data().count + 1;
+  entry: Entry,
+): Promise<number | null> {
+  if (entry.challengeType !== 'race' || !isCompeting(entry)) return null;
+  const participants = collection(firestore, `challenges/${entry.challengeId}/participants`);
+  const ahead = query(participants, where('totalSteps', '>', sumEntrySteps(entry)));
+  return (await getCount(ahead)).data().count + 1;
 }

@@ -1,0 +1,82 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
+import { BRAND_COLORS, type Tone } from '@/theme/colors';
+import { RADII } from '@/theme/metrics';
+import { useThemeColors } from '@/theme/useThemeColors';
+
+import { BrandGradient } from './BrandGradient';
+import { Icon, type IconName } from './Icon';
+
+const MAX_WINDOW_HEIGHT_FRACTION = 0.28;
+const SHORT_WINDOW_HEIGHT = 700;
+const SHORT_WINDOW_SCALE = 0.62;
+
+interface EmblemProps {
+  icon: IconName;
+  size?: number;
+  /** Every tone but `accent` is drawn quietly, on its tint. */
+  tone?: Tone;
+}
+
+/** An icon inside concentric rings. It shrinks on short screens to leave room for the text. */
+export function Emblem({ icon, size: fullSize = 190, tone = 'accent' }: EmblemProps) {
+  const { height } = useWindowDimensions();
+  const { foreground, background } = useThemeColors().tones[tone];
+  const arrival = useAnimatedFraction(1);
+  const arrivalStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 0.85 + 0.15 * arrival.get() }],
+  }));
+
+  const size = Math.min(
+    height < SHORT_WINDOW_HEIGHT ? fullSize * SHORT_WINDOW_SCALE : fullSize,
+    height * MAX_WINDOW_HEIGHT_FRACTION,
+  );
+  const isBrand = tone === 'accent';
+  const ringColor = isBrand ? BRAND_COLORS.primary : foreground;
+  const getDiameter = (fraction: number) => ({ width: size * fraction, height: size * fraction });
+
+  return (
+    <Animated.View
+      aria-hidden
+      style={[styles.ring, getDiameter(1), { borderColor: `${ringColor}24` }, arrivalStyle]}
+    >
+      <View
+        style={[
+          styles.ring,
+          getDiameter(0.76),
+          { borderColor: `${ringColor}47`, backgroundColor: `${ringColor}17` },
+        ]}
+      >
+        <View
+          style={[
+            styles.disc,
+            getDiameter(0.47),
+            isBrand ? { boxShadow: BRAND_COLORS.primaryShadow } : { backgroundColor: background },
+          ]}
+        >
+          {isBrand && <BrandGradient borderRadius={RADII.pill} />}
+          <View>
+            <Icon
+              name={icon}
+              size={size * 0.23}
+              color={isBrand ? BRAND_COLORS.onPrimary : foreground}
+            />
+          </View>
+        </View>
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+  },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
+});

@@ -1,0 +1,95 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { t } from 'i18next';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { GAP, GUTTER, MOTION, RADII } from '@/theme/metrics';
+import { useThemeColors } from '@/theme/useThemeColors';
+
+import { AppText } from './AppText';
+
+export interface SheetProps {
+  title: string;
+  message?: string;
+  /** Called when the user dismisses the sheet. The parent closes the sheet by unmounting it. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content. It opens when it is mounted. */
+export function Sheet({ title, message, onClose, children }: SheetProps) {
+  const colors = useThemeColors();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useAndroidBack(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An accessible container would hide the controls inside it from VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={title}
+      animationConfigs={{ duration: MOTION.longMs }}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={null}
+      handleComponent={null}
+      onDismiss={onClose}
+      topInset={insets.top + GAP}
+      style={[styles.sheet, { backgroundColor: colors.card }]}
+    >
+      <BottomSheetScrollView>
+        <View
+          accessibilityViewIsModal
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+        >
+          <View style={[styles.handle, { backgroundColor: colors.track }]} />
+          <View style={styles.heading}>
+            <AppText variant="heading" role="heading" isCentered>
+              {title}
+            </AppText>
+            {message && (
+              <AppText tone="neutral" isCentered>
+                {message}
+              </AppText>
+            )}
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t('common.closeSheet')}
+      accessibilityHint=""
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: RADII.hero, borderTopRightRadius: RADII.hero, overflow: 'hidden' },
+  content: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 10 },
+  handle: { alignSelf: 'center', width: 48, height: 5, borderRadius: RADII.pill },
+  heading: { gap: 6, paddingHorizontal: 8, marginBottom: 2 },
+});

@@ -1,0 +1,116 @@
+import { t } from 'i18next';
+
+import { AmountHeadline } from '@/components/AmountHeadline';
+import { Banner } from '@/components/Banner';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { ListRow } from '@/components/ListRow';
+import { QueryFallback } from '@/components/QueryFallback';
+import { RowGroup } from '@/components/RowGroup';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { StackHeader } from '@/components/StackHeader';
+import { showToast } from '@/components/ToastHost';
+import { useUserId } from '@/context/SessionContext';
+import { TermsCard } from '@/features/challenge/components/TermsCard';
+import { OutcomesCard } from '@/features/outcomes/OutcomesCard';
+import { StepAccessWarning } from '@/features/steps/components/StepAccessWarning';
+import { useChallengeView } from '@/hooks/useChallengeView';
+import { useNow } from '@/hooks/useNow';
+import type { ScreenProps } from '@/navigation/routes';
+import type { ChallengeView } from '@/services/challengeService';
+import { playSuccessHaptic } from '@/services/haptics';
+import { getChallengeTitle, joinPhrases } from '@/text/challengeText';
+import { formatDateSpan } from '@/text/dateText';
+
+import { PayButton } from './components/PayButton';
+import { useStakePayment } from './hooks/useStakePayment';
+
+export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
+  const { challengeId } = route.params;
+  const { query, view } = useChallengeView(challengeId);
+  const payment = useStakePayment(challengeId, (status) => {
+    if (status === 'staked') {
+      playSuccessHaptic();
+      showToast('success', t('checkout.staked'));
+    }
+    navigation.popTo('Challenge', { challengeId });
+  });
+  const attempt = payment.data;
+  const isRetry =
+    payment.isError || attempt?.status === 'declined' || attempt?.status === 'checking';
+
+  const footer = view && (
+    <>
+      <ErrorBanner error={payment.error} />
+      {attempt?.status === 'declined' && (
+        <Banner tone="error" title={t('checkout.declined')} message={attempt.message} />
+      )}
+      {attempt?.status === 'checking' && (
+        <Banner
+          tone="pending"
+          title={t('checkout.checkingTitle')}
+          message={t('checkout.checking')}
+        />
+      )}
+      <PayButton
+        icon={isRetry ? 'refresh' : 'lock-closed'}
+        label={
+          isRetry ? t('common.retry') : t('checkout.pay', { cents: view.challenge.buyInCents })
+        }
+        isBusy={payment.isPending}
+        onPress={payment.mutate}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen header={<StackHeader isModal title={t('checkout.title')} />} footer={footer}>
+      {view ? (
+        <CheckoutTerms view={view} />
+      ) : (
+        <QueryFallback query={query} shapes={['card', 'rows', 'rows']} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+function CheckoutTerms({ view: { challenge, entry, participantCount } }: { view: ChallengeView }) {
+  const nowMs = useNow();
+  const isHost = challenge.hostId === useUserId();
+  const { type, buyInCents } = challenge;
+  const leavingRule = type === 'solo' ? 'solo' : isHost ? 'host' : 'participant';
+  return (
+    <>
+      <AmountHeadline
+        overline={t('checkout.overline')}
+        amountCents={buyInCents}
+        caption={joinPhrases(
+          type !== 'race' && t(`challenge.types.${type}`),
+          getChallengeTitle(challenge),
+          formatDateSpan(challenge),
+        )}
+      />
+      <StepAccessWarning hasStake={false} />
+      <OutcomesCard
+        terms={challenge}
+        participantCount={participantCount + (entry?.state === 'staked' ? 0 : 1)}
+      />
+      <RowGroup>
+        <ListRow
+          icon="lock-closed"
+          tone="pending"
+          title={t('checkout.held')}
+          subtitle={t(`checkout.leaving.${leavingRule}`)}
+        />
+        {type !== 'solo' && (
+          <ListRow
+            icon="business"
+            tone="success"
+            title={t('checkout.bank')}
+            subtitle={t('checkout.bankHint')}
+          />
+        )}
+      </RowGroup>
+      <TermsCard challenge={challenge} nowMs={nowMs} />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { type Entry, isMoneyOwed, isStakeHeld } from '@stakewalk/domain';
+
+import type { Participation } from '@/services/participationService';
+
+export interface WalletSummary {
+  stakedCents: number;
+  awaitingAccountCents: number;
+  failedPayoutCents: number;
+  /** Refunds and payouts that need nothing from the user, and that the provider has not confirmed. */
+  inTransitCents: number;
+}
+
+export function summarizeWallet(participations: Participation[]): WalletSummary {
+  const summary = {
+    stakedCents: 0,
+    awaitingAccountCents: 0,
+    failedPayoutCents: 0,
+    inTransitCents: 0,
+  };
+  for (const { entry } of participations) {
+    if (isStakeHeld(entry)) summary.stakedCents += entry.stakeCents;
+    if (isMoneyOwed(entry)) summary[getOwedCategory(entry)] += entry.payoutCents ?? 0;
+  }
+  return summary;
+}
+
+function getOwedCategory({ state, transfer }: Entry): keyof WalletSummary {
+  if (transfer?.status === 'awaiting_account') return 'awaitingAccountCents';
+  return state === 'payout_failed' && transfer?.status === 'failed'
+    ? 'failedPayoutCents'
+    : 'inTransitCents';
+}

@@ -1,0 +1,23 @@
+import type { EpochMs } from '@stakewalk/domain';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+
+const DEFAULT_INTERVAL_MS = 15_000;
+
+/** The current time, updated every `intervalMs` and when the app returns to the foreground. */
+export function useNow(intervalMs = DEFAULT_INTERVAL_MS): EpochMs {
+  const { clock } = useServices();
+  const [nowMs, setNowMs] = useState(() => clock.now());
+  useEffect(() => {
+    const updateTime = () => setNowMs(clock.now());
+    const timer = setInterval(updateTime, intervalMs);
+    const unsubscribe = focusManager.subscribe(updateTime);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [clock, intervalMs]);
+  return nowMs;
+}
