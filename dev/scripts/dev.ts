@@ -9,7 +9,13 @@ import { EXPO_PORT, startExpoCli } from './launcher/expo';
 import { forwardPort, getLanAddress } from './launcher/localNetwork';
 import { runScript, ScriptError } from './launcher/script';
 
-const PHONE_PORTS = [DEV_PORTS.auth, DEV_PORTS.firestore, DEV_PORTS.functions, INBOX_HTTP_PORT];
+const PHONE_PORTS = [
+  EXPO_PORT,
+  DEV_PORTS.auth,
+  DEV_PORTS.firestore,
+  DEV_PORTS.functions,
+  INBOX_HTTP_PORT,
+];
 
 runScript(async () => {
   const { values } = parseArgs({ options: { phone: { type: 'boolean' } } });
@@ -22,20 +28,30 @@ runScript(async () => {
 async function serveApp(lanAddress: string | null): Promise<void> {
   console.log('Seeding two weeks of challenges…');
   await seedBackend();
-  if (lanAddress) {
-    await Promise.all([...PHONE_PORTS, EXPO_PORT].map((port) => forwardPort(lanAddress, port)));
-  }
 
-  const expo = startExpoCli(['start', '--dev-client', '--localhost', `--port=${EXPO_PORT}`], {
-    // Without a terminal on stdout, Expo neither clears the screen nor takes over the keyboard.
-    stdio: ['ignore', 'pipe', 'inherit'],
-    env: { REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress ?? DEV_HOST },
+  const { child, exit } = startExpoCli(
+    ['start', '--dev-client', '--localhost', `--port=${EXPO_PORT}`],
+    {
+      // Without a terminal on stdout, Expo neither clears the screen nor takes over the keyboard.
+      stdio: ['ignore', 'pipe', 'inherit'],
+      env: { REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress ?? DEV_HOST },
+    },
+  );
+  const failure = exit.then((exitCode) => {
+    throw new ScriptError(`The Expo dev server exited with code ${exitCode}.`);
   });
-  expo.child.stdout?.on('data', (chunk: Buffer) => {
-    process.stdout.write(chunk);
-    if (chunk.includes('Waiting on')) printInstructions(lanAddress);
+  const readiness = new Promise<void>((resolve) => {
+    child.stdout?.on('data', (chunk: Buffer) => {
+      process.stdout.write(chunk);
+      if (chunk.includes('Waiting on')) resolve();
+    });
   });
-  throw new ScriptError(`The Expo dev server exited with code ${await expo.exit}.`);
+  await Promise.race([readiness, failure]);
+
+  // Expo does not start while any address has its port, so forwarding comes after it.
+  if (lanAddress) await Promise.all(PHONE_PORTS.map((port) => forwardPort(lanAddress, port)));
+  printInstructions(lanAddress);
+  await failure;
 }
 
 function printInstructions(lanAddress: string | null): void {
