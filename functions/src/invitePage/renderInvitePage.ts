@@ -67,8 +67,6 @@ function renderHead(view: InviteView, { inviteBaseUrl }: PageLinks): Html {
   const title = challenge ? `${heading}: ${formatChallengeTitle(challenge)}` : heading;
   const description = view.state === 'open' ? formatSummary(view.challenge) : body;
   const url = challenge ? createInviteLink(inviteBaseUrl, challenge.inviteCode) : inviteBaseUrl;
-  const fontFace = `@font-face { font-family: Comfortaa; font-weight: 300 700; font-display: swap;
-    src: url("${encodeURI(inviteBaseUrl)}/comfortaa.woff2") format("woff2"); }`;
   return html`<meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>${title} · Stakewalk</title>
@@ -79,7 +77,7 @@ function renderHead(view: InviteView, { inviteBaseUrl }: PageLinks): Html {
     <meta property="og:description" content="${description}" />
     <meta property="og:url" content="${url}" />
     <meta name="twitter:card" content="summary" />
-    ${{ markup: `<style>${fontFace}${STYLES}</style>` }}`;
+    ${{ markup: `<style>${STYLES}</style>` }}`;
 }
 
 function renderTerms(challenge: Challenge): Html {

@@ -1,5 +1,6 @@
 /** The app's design tokens. The hero card uses the dark colors in both schemes. */
 export const STYLES = `
+@font-face { font-family: Comfortaa; font-weight: 300 700; font-display: swap; src: url(../comfortaa.woff2); }
 :root {
   color-scheme: light dark;
   --page: #f8f7f5; --card: #fff; --border: #e7e5e4; --text: #0b1120; --secondary: #475569;
@@ -30,6 +31,7 @@ h1, h2 { font-size: 1.6875rem; line-height: 1.25; }
   color: #0b1120; background: var(--gradient);
 }
 .logo svg { width: 54%; }
+header, footer { text-wrap: balance; }
 header { display: grid; gap: 6px; margin: 14px 0 6px; }
 header.centered { justify-items: center; margin-bottom: 18px; text-align: center; }
 .centered .logo {
@@ -45,8 +47,8 @@ header.centered { justify-items: center; margin-bottom: 18px; text-align: center
   border-radius: 20px; font-size: 0.75rem; color: #fb923c; background: #33211f;
 }
 .chip svg { width: 14px; }
-dl { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 14px; padding-top: 14px; border-top: 1px solid #232d40; }
-dl div { display: flex; flex: 1; flex-direction: column-reverse; white-space: nowrap; }
+dl { display: flex; flex-wrap: wrap; gap: 8px 16px; margin-top: 14px; padding-top: 14px; border-top: 1px solid #232d40; }
+dl div { display: flex; flex: auto; flex-direction: column-reverse; white-space: nowrap; }
 dd { font-size: 1.25rem; }
 dt, li p, footer { font-size: 0.75rem; }
 .card { padding: 4px 16px; border: 1px solid var(--border); border-radius: 22px; background: var(--card); }

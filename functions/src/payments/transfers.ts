@@ -13,9 +13,9 @@ import { syncPayoutAccount } from './payoutAccounts';
 import { createIdempotencyKey } from './transferIntents';
 
 /** Money that is owed for longer than this raises a flag. */
-export const STUCK_TRANSFER_MS = DAY_MS;
+const STUCK_TRANSFER_MS = DAY_MS;
 /** The same, while the winner has not set up an account. */
-export const STUCK_AWAITING_ACCOUNT_MS = 30 * DAY_MS;
+const STUCK_AWAITING_ACCOUNT_MS = 30 * DAY_MS;
 const MAX_FAILURE_DELAY_MS = DAY_MS;
 
 type OwedEntry = Entry & { transfer: Transfer; payoutCents: number };
