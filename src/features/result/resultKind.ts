@@ -16,9 +16,11 @@ export type ResultKind =
 
 /** Returns null until the entry has an outcome and settlement has stored the challenge's totals. */
 export function getResultKind({
-  entry: { outcome },
+  entry: { outcome, transfer },
   challenge,
 }: Pick<Participation, 'entry' | 'challenge'>): ResultKind | null {
+  // A withdrawn entry has no result until its refund is recorded: it may never have been paid.
+  if ((outcome === 'excluded' || outcome === 'canceled') && transfer === null) return null;
   if (outcome === 'excluded') return 'excluded';
   if (outcome === 'canceled') {
     return challenge.cancelReason === 'too_few_participants' ? 'tooFewJoined' : 'hostCanceled';
