@@ -31,13 +31,12 @@ export async function captureVariants(page: Page, stateName: string, isScrolledT
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_MS);
-    if (isScrolledToEnd) await scrollFrontScreen(page, Number.MAX_SAFE_INTEGER);
+    await scrollFrontScreen(page, isScrolledToEnd ? Number.MAX_SAFE_INTEGER : 0);
     await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, name, `${stateName}.png`) });
   }
-  if (isScrolledToEnd) await scrollFrontScreen(page, 0);
 }
 
-export async function scrollFrontScreen(page: Page, offset: number): Promise<void> {
+async function scrollFrontScreen(page: Page, offset: number): Promise<void> {
   await page.locator('div:not([aria-hidden="true"] *)').evaluateAll((elements, top) => {
     for (const element of elements) {
       const isScrollable = ['auto', 'scroll'].includes(getComputedStyle(element).overflowY);

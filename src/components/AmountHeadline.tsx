@@ -23,7 +23,7 @@ export function AmountHeadline({ overline, amountCents, caption, tone }: AmountH
         {formatMoney(amountCents)}
       </AppText>
       {caption && (
-        <AppText tone="neutral" isCentered>
+        <AppText tone="neutral" isCentered style={styles.caption}>
           {caption}
         </AppText>
       )}
@@ -31,4 +31,7 @@ export function AmountHeadline({ overline, amountCents, caption, tone }: AmountH
   );
 }
 
-const styles = StyleSheet.create({ headline: { gap: 2, paddingHorizontal: 8 } });
+const styles = StyleSheet.create({
+  headline: { gap: 2 },
+  caption: { fontSize: 13, lineHeight: 19 },
+});

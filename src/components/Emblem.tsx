@@ -16,14 +16,15 @@ const SHORT_WINDOW_SCALE = 0.62;
 interface EmblemProps {
   icon: IconName;
   size?: number;
-  /** Every tone but `accent` is drawn quietly, on its tint. */
+  /** `accent` is the orange gradient with its glow. The other tones are flat. */
   tone?: Tone;
 }
 
 /** An icon inside concentric rings. It shrinks on short screens to leave room for the text. */
 export function Emblem({ icon, size: fullSize = 190, tone = 'accent' }: EmblemProps) {
   const { height } = useWindowDimensions();
-  const { foreground, background } = useThemeColors().tones[tone];
+  const colors = useThemeColors();
+  const { foreground, background } = colors.tones[tone];
   const arrival = useAnimatedFraction(1);
   const arrivalStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 0.85 + 0.15 * arrival.get() }],
@@ -46,14 +47,17 @@ export function Emblem({ icon, size: fullSize = 190, tone = 'accent' }: EmblemPr
         style={[
           styles.ring,
           getDiameter(0.76),
-          { borderColor: `${ringColor}47`, backgroundColor: `${ringColor}17` },
+          {
+            borderColor: `${ringColor}38`,
+            backgroundColor: isBrand ? `${ringColor}17` : background,
+          },
         ]}
       >
         <View
           style={[
             styles.disc,
             getDiameter(0.47),
-            isBrand ? { boxShadow: BRAND_COLORS.primaryShadow } : { backgroundColor: background },
+            isBrand ? { boxShadow: BRAND_COLORS.primaryShadow } : { backgroundColor: foreground },
           ]}
         >
           {isBrand && <BrandGradient borderRadius={RADII.pill} />}
@@ -61,7 +65,7 @@ export function Emblem({ icon, size: fullSize = 190, tone = 'accent' }: EmblemPr
             <Icon
               name={icon}
               size={size * 0.23}
-              color={isBrand ? BRAND_COLORS.onPrimary : foreground}
+              color={isBrand ? BRAND_COLORS.onPrimary : colors.card}
             />
           </View>
         </View>

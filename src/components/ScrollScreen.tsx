@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -9,6 +10,9 @@ import { GAP, GUTTER } from '@/theme/metrics';
 import { useThemeColors } from '@/theme/useThemeColors';
 
 import { ScreenFrame } from './ScreenFrame';
+
+/** Keeps the hint or error below a focused input visible too. */
+const INPUT_MESSAGE_HEIGHT = 80;
 
 interface ScrollScreenProps {
   header?: ReactNode;
@@ -29,12 +33,15 @@ export function ScrollScreen({ header, footer, onRefresh, children }: ScrollScre
     <ScreenFrame>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={(footer ? footerHeight : 0) + 2 * GUTTER}
+        bottomOffset={(footer ? footerHeight : 0) + INPUT_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}
         style={styles.scrollView}
-        contentContainerStyle={[styles.content, { paddingBottom: footer ? GAP : bottomClearance }]}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: footer ? GUTTER : bottomClearance },
+        ]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -47,6 +54,7 @@ export function ScrollScreen({ header, footer, onRefresh, children }: ScrollScre
               { backgroundColor: colors.page, paddingBottom: insets.bottom + GAP },
             ]}
           >
+            <LinearGradient colors={[`${colors.page}00`, colors.page]} style={styles.fade} />
             {footer}
           </View>
         </KeyboardStickyView>
@@ -58,5 +66,13 @@ export function ScrollScreen({ header, footer, onRefresh, children }: ScrollScre
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
   content: { flexGrow: 1, gap: GAP, paddingHorizontal: GUTTER },
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 10 },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4 },
+  fade: {
+    position: 'absolute',
+    top: -GUTTER,
+    left: 0,
+    right: 0,
+    height: GUTTER,
+    pointerEvents: 'none',
+  },
 });

@@ -5,9 +5,9 @@ export const FONT_FAMILIES = { bold: 'Comfortaa_700Bold', medium: 'Comfortaa_500
 const { bold, medium } = FONT_FAMILIES;
 
 export const TEXT_STYLES = {
-  amount: { fontFamily: bold, fontSize: 44, lineHeight: 54, letterSpacing: -1 },
-  title: { fontFamily: bold, fontSize: 27, lineHeight: 35, letterSpacing: -0.5 },
-  heading: { fontFamily: bold, fontSize: 20, lineHeight: 27, letterSpacing: -0.2 },
+  amount: { fontFamily: bold, fontSize: 44, lineHeight: 54, letterSpacing: 0.5 },
+  title: { fontFamily: bold, fontSize: 27, lineHeight: 35 },
+  heading: { fontFamily: bold, fontSize: 20, lineHeight: 27 },
   button: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
   rowTitle: { fontFamily: bold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: medium, fontSize: 14, lineHeight: 21 },

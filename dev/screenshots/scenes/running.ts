@@ -95,6 +95,7 @@ export const captureRunningChallenges: Scene = async ({ device, capture, capture
   await device.callControl('setTodaySteps', 310);
   await capture('home-phone-behind', 'This phone has fewer steps');
   await device.callControl('setTodaySteps', 10_480);
+  await device.waitForText('10,480 of 10,000 today');
   await device.setState({ stepAccess: 'denied' });
   await capture('home-access-revoked', 'Your steps aren’t being counted');
   await device.setState({ stepAccess: 'granted' });

@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { showToast } from '@/components/ToastHost';
+import { useServices } from '@/context/ServicesContext';
 import { useUserId } from '@/context/SessionContext';
 import { TermsCard } from '@/features/challenge/components/TermsCard';
 import { OutcomesCard } from '@/features/outcomes/OutcomesCard';
@@ -19,7 +20,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import type { ChallengeView } from '@/services/challengeService';
 import { playSuccessHaptic } from '@/services/haptics';
 import { getChallengeTitle, joinPhrases } from '@/text/challengeText';
-import { formatDateSpan } from '@/text/dateText';
+import { formatDateSpan, isMidnight } from '@/text/dateText';
 
 import { PayButton } from './components/PayButton';
 import { useStakePayment } from './hooks/useStakePayment';
@@ -75,6 +76,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
 
 function CheckoutTerms({ view: { challenge, entry, participantCount } }: { view: ChallengeView }) {
   const nowMs = useNow();
+  const { provider } = useServices().healthStore;
   const isHost = challenge.hostId === useUserId();
   const { type, buyInCents } = challenge;
   const leavingRule = type === 'solo' ? 'solo' : isHost ? 'host' : 'participant';
@@ -90,6 +92,9 @@ function CheckoutTerms({ view: { challenge, entry, participantCount } }: { view:
         )}
       />
       <StepAccessWarning hasStake={false} />
+      {provider === 'health_connect' && !isMidnight(challenge.startMs) && (
+        <Banner tone="warning" message={t('checkout.dailyRecordWarning')} />
+      )}
       <OutcomesCard
         terms={challenge}
         participantCount={participantCount + (entry?.state === 'staked' ? 0 : 1)}

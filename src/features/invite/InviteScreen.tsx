@@ -44,12 +44,16 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
     <ScrollScreen
       header={<StackHeader isModal title={t('invite.title')} />}
       footer={
-        <Button
-          label={t('invite.find')}
-          isDisabled={!isOnline}
-          isBusy={isPending}
-          onPress={submitForm}
-        />
+        <>
+          <ErrorBanner error={error} />
+          <OfflineBanner message={t('invite.offline')} />
+          <Button
+            label={t('invite.find')}
+            isDisabled={!isOnline}
+            isBusy={isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <Emblem icon="ticket" size={150} />
@@ -69,8 +73,6 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-      <ErrorBanner error={error} />
-      <OfflineBanner message={t('invite.offline')} />
     </ScrollScreen>
   );
 }

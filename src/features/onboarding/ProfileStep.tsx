@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useServices } from '@/context/ServicesContext';
 import { ProfileInputs } from '@/features/profile/ProfileInputs';
@@ -16,7 +17,12 @@ export function ProfileStep({ header, onSaved }: { header: ReactNode; onSaved: (
   return (
     <ScrollScreen
       header={header}
-      footer={<Button label={t('common.continue')} isBusy={form.isSaving} onPress={form.submit} />}
+      footer={
+        <>
+          <ErrorBanner error={form.error} />
+          <Button label={t('common.continue')} isBusy={form.isSaving} onPress={form.submit} />
+        </>
+      }
     >
       <AppText variant="title" role="heading">
         {t('onboarding.profileTitle')}

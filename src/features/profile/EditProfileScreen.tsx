@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import { Button } from '@/components/Button';
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
@@ -22,12 +23,15 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
     <ScrollScreen
       header={<StackHeader title={t('profile.editTitle')} />}
       footer={
-        <Button
-          label={t('profile.save')}
-          isDisabled={!isOnline}
-          isBusy={form.isSaving}
-          onPress={form.submit}
-        />
+        <>
+          <ErrorBanner error={form.error} />
+          <Button
+            label={t('profile.save')}
+            isDisabled={!isOnline}
+            isBusy={form.isSaving}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       <OfflineBanner message={t('common.offlineChanges')} />

@@ -1,6 +1,5 @@
 import { t } from 'i18next';
 
-import { ErrorBanner } from '@/components/ErrorBanner';
 import { FormTextInput } from '@/components/FormTextInput';
 
 import type { ProfileForm } from './useProfileForm';
@@ -30,7 +29,6 @@ export function ProfileInputs({ form }: { form: ProfileForm }) {
         inputMode="numeric"
         onSubmitEditing={form.submit}
       />
-      <ErrorBanner error={form.error} />
     </>
   );
 }

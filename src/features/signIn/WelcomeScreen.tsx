@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { requestSchemas } from '@stakewalk/domain';
+import { Refusal, requestSchemas } from '@stakewalk/domain';
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
@@ -22,6 +23,7 @@ import { LegalLinks } from './components/LegalLinks';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { firebase } = useServices();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { link } = useIncomingLink();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(requestSchemas.requestCode),
@@ -39,12 +41,33 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <ScrollScreen
         footer={
           <>
+            <FormTextInput
+              control={control}
+              name="email"
+              label={t('signIn.email')}
+              placeholder={t('signIn.emailPlaceholder')}
+              icon="mail-outline"
+              inputMode="email"
+              autoCapitalize="none"
+              autoComplete="email"
+              autoCorrect={false}
+              enterKeyHint="send"
+              onSubmitEditing={submitForm}
+            />
+            <ErrorBanner error={codeRequest.error} />
             <Button
               label={t(codeRequest.isError ? 'common.tryAgain' : 'signIn.requestCode')}
               isBusy={codeRequest.isPending}
               onPress={submitForm}
             />
-            <LegalLinks />
+            {codeRequest.error instanceof Refusal && lastRequest && (
+              <Button
+                variant="text"
+                label={t('signIn.haveCode')}
+                onPress={() => navigation.navigate('CodeEntry', lastRequest)}
+              />
+            )}
+            {!isKeyboardVisible && <LegalLinks />}
           </>
         }
       >
@@ -59,27 +82,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </View>
         {link?.screen === 'Invite' && (
           <Banner tone="accent" icon="ticket" message={t('signIn.inviteWaiting')} />
-        )}
-        <FormTextInput
-          control={control}
-          name="email"
-          label={t('signIn.email')}
-          placeholder={t('signIn.emailPlaceholder')}
-          icon="mail-outline"
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="email"
-          autoCorrect={false}
-          enterKeyHint="send"
-          onSubmitEditing={submitForm}
-        />
-        <ErrorBanner error={codeRequest.error} />
-        {codeRequest.isError && lastRequest && (
-          <Button
-            variant="text"
-            label={t('signIn.haveCode')}
-            onPress={() => navigation.navigate('CodeEntry', lastRequest)}
-          />
         )}
       </ScrollScreen>
     </DarkSurfaceContext>
