@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -25,7 +26,6 @@ export interface SheetProps {
 
 /** A bottom sheet as tall as its content. It opens when it is mounted. */
 export function Sheet({ title, message, onClose, children }: SheetProps) {
-  const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -44,11 +44,10 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
       accessibilityLabel={title}
       animationConfigs={{ duration: MOTION.longMs }}
       backdropComponent={SheetBackdrop}
-      backgroundComponent={null}
-      handleComponent={null}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={onClose}
       topInset={insets.top + GAP}
-      style={[styles.sheet, { backgroundColor: colors.card }]}
     >
       <BottomSheetScrollView>
         <View
@@ -56,7 +55,6 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
         >
-          <View style={[styles.handle, { backgroundColor: colors.track }]} />
           <View style={styles.heading}>
             <AppText variant="heading" role="heading" isCentered>
               {title}
@@ -74,6 +72,20 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
   );
 }
 
+// These read the theme where the sheet is drawn, because its parent can be on a dark surface.
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background, { backgroundColor: useThemeColors().card }]} />;
+}
+
+function SheetHandle() {
+  return (
+    <View style={styles.handleArea}>
+      <View style={[styles.handle, { backgroundColor: useThemeColors().track }]} />
+    </View>
+  );
+}
+
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
@@ -88,8 +100,9 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { borderTopLeftRadius: RADII.hero, borderTopRightRadius: RADII.hero, overflow: 'hidden' },
-  content: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 10 },
+  background: { borderTopLeftRadius: RADII.hero, borderTopRightRadius: RADII.hero },
+  handleArea: { paddingTop: 10, paddingBottom: GAP },
+  content: { gap: GAP, paddingHorizontal: GUTTER },
   handle: { alignSelf: 'center', width: 48, height: 5, borderRadius: RADII.pill },
   heading: { gap: 6, paddingHorizontal: 8, marginBottom: 2 },
 });

@@ -77,7 +77,7 @@ test(
     await host.callControl('advanceClock', 'cutoff');
     await host.launch();
     await host.press(/You finished/);
-    await host.press('Set up');
+    await host.press('Set up bank account');
     await host.press('Finish setup');
     await host.waitForText('Sent to your bank');
     await guest.launch();

@@ -20,6 +20,8 @@ import { PayoutSetupButton } from '@/features/wallet/components/PayoutSetupButto
 import { useNow } from '@/hooks/useNow';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { Participation } from '@/services/participationService';
+import { getChallengeTitle, joinPhrases } from '@/text/challengeText';
+import { formatDateSpan } from '@/text/dateText';
 import { GUTTER } from '@/theme/metrics';
 
 import { getReceiptLines } from './receipt';
@@ -61,7 +63,11 @@ export function ResultView({ participation, kind, onRefresh }: ResultViewProps) 
   return (
     <ScrollScreen
       header={<StackHeader title={t('result.title')} />}
-      footer={isRematchMainAction ? rematchButton : needsAccount && <PayoutSetupButton />}
+      footer={
+        isRematchMainAction
+          ? rematchButton
+          : needsAccount && <PayoutSetupButton label={t('result.setUpAccount')} />
+      }
       onRefresh={onRefresh}
     >
       <Emblem {...RESULT_LOOKS[kind]} size={146} />
@@ -77,7 +83,7 @@ export function ResultView({ participation, kind, onRefresh }: ResultViewProps) 
           `result.${kind === 'raceLost' && participation.raceRank === 1 ? 'raceTieLost' : kind}.message`,
         )}
       </AppText>
-      <RowGroup>
+      <RowGroup title={joinPhrases(getChallengeTitle(challenge), formatDateSpan(challenge))}>
         {getReceiptLines(participation, kind).map((line) => (
           <ValueRow key={line.label} {...line} />
         ))}

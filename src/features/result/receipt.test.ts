@@ -44,7 +44,7 @@ test("a winner's receipt leads from the forfeits to the payout", () => {
   expect(getReceipt('accountability', [MET, MET, MISSED, MISSED])).toEqual([
     '2 of 4 missed and forfeited: $40.00',
     'Fee, 10% of forfeits: −$4.00',
-    'Your share of the rest, 1 of 2: $18.00',
+    'Your share, split 2 ways: $18.00',
     'Your stake back: $20.00',
     'Coming to you: $38.00',
   ]);
@@ -52,7 +52,7 @@ test("a winner's receipt leads from the forfeits to the payout", () => {
 
 test('a rounding remainder has its own line', () => {
   expect(getReceipt('accountability', [...Array(7).fill(MET), MISSED])).toContain(
-    'Cents that don’t divide, added to the fee: −$0.01',
+    'Rounding, added to the fee: −$0.01',
   );
 });
 
@@ -73,7 +73,7 @@ test('the receipt of a split race leads from the pool to one share', () => {
   expect(getReceipt('race', [MET, MET, MISSED], 700)).toEqual([
     'Pool, 3 × $7: $21.00',
     'Fee, 5% of the pool: −$1.05',
-    'Cents that don’t divide, added to the fee: −$0.01',
+    'Rounding, added to the fee: −$0.01',
     'Prize, split 2 ways: $19.94',
     'Coming to you: $9.97',
   ]);

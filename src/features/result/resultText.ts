@@ -18,7 +18,7 @@ export const RESULT_LOOKS: Record<ResultKind, { icon: IconName; tone: Tone }> = 
   lost: MISSED,
   nobodyFinished: { icon: 'people', tone: 'neutral' },
   raceWon: { icon: 'flag', tone: 'accent' },
-  raceSplit: { icon: 'git-compare', tone: 'accent' },
+  raceSplit: { icon: 'people', tone: 'accent' },
   raceLost: { icon: 'flag', tone: 'neutral' },
   soloMet: FINISHED,
   soloMissed: MISSED,

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { Button } from '@/components/Button';
-import { showErrorToast, showToast } from '@/components/ToastHost';
+import { showErrorToast } from '@/components/ToastHost';
 import { useServices } from '@/context/ServicesContext';
 import { useParticipations } from '@/hooks/useParticipations';
 import { usePaymentBlocker } from '@/hooks/usePaymentBlocker';
@@ -12,7 +12,7 @@ import { callFunction } from '@/services/firebase/firebaseClient';
 import { summarizeWallet } from '../walletSummary';
 
 /** Opens the provider's onboarding. The server then sends any winnings that were waiting. */
-export function PayoutSetupButton() {
+export function PayoutSetupButton({ label }: { label?: string }) {
   const { firebase, payments } = useServices();
   const { payoutStatus } = useProfile();
   const isBlocked = usePaymentBlocker() !== null;
@@ -22,15 +22,11 @@ export function PayoutSetupButton() {
       await payments.startPayoutOnboarding();
       return callFunction(firebase, 'refreshPayoutAccount', {});
     },
-    {
-      onSuccess: (user) =>
-        user.payoutStatus === 'active' && showToast('success', t('wallet.accountReady')),
-      onError: showErrorToast,
-    },
+    { onError: showErrorToast },
   );
   return (
     <Button
-      label={t(`wallet.setUp.${failedPayoutCents > 0 ? 'failed' : payoutStatus}`)}
+      label={label ?? t(`wallet.setUp.${failedPayoutCents > 0 ? 'failed' : payoutStatus}`)}
       isDisabled={isBlocked}
       isBusy={setup.isPending}
       onPress={setup.mutate}
