@@ -3,6 +3,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/artifacts/', '<rootDir>/(dev/)?functions/lib/'];
+const setUpFetchPath = '<rootDir>/tests/support/jest/setUpFetch.js';
 
 function matchTests(directories) {
   return directories.map((directory) => `<rootDir>/${directory}/**/*.test.ts?(x)`);
@@ -12,6 +13,7 @@ function createNodeProject(displayName, directories) {
   return {
     displayName,
     testEnvironment: 'node',
+    setupFiles: [setUpFetchPath],
     testMatch: matchTests(directories),
     transform: {
       '\\.[jt]sx?$': [
@@ -41,6 +43,7 @@ function createPhoneProject(platform, preset, otherPlatform) {
     setupFiles: [
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
+      setUpFetchPath,
       '<rootDir>/tests/support/jest/setUpPhone.js',
     ],
     moduleNameMapper: { ...preset.moduleNameMapper, ...moduleNameMapper },

@@ -1,5 +1,3 @@
-globalThis.fetch = globalThis.nodeFetch;
-
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -10,6 +8,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -34,3 +36,9 @@ jest.mock('expo-linking', () => {
     addEventListener: (type, listener) => DeviceEventEmitter.addListener(type, listener),
   };
 });
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
+
+// @react-navigation/stack reads this deprecated export on import, and only the first read warns.
+const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
+void require('react-native').InteractionManager;
+warnSpy.mockRestore();
