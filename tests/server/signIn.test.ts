@@ -1,3 +1,5 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 import { getSignInCodeRef } from '../../functions/src/auth/signInCodes';
 import { readDocument } from '../../functions/src/shared/documents';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../functions/src/shared/durations';
@@ -135,6 +137,14 @@ describe('verifyCode', () => {
     expect(codes.filter((code) => code === 'code_wrong')).toHaveLength(4);
     expect(codes.filter((code) => code === 'code_attempts_spent')).toHaveLength(16);
     expect((await readDocument(getSignInCodeRef(services, email)))?.attemptCount).toBe(5);
+  });
+
+  it('gives a typed refusal when its transaction keeps being aborted', async () => {
+    const code = await requestSignInCode();
+    jest
+      .spyOn(services.firestore, 'runTransaction')
+      .mockRejectedValue({ code: GrpcStatus.ABORTED });
+    await expectRefusal(verify(code), 'code_rate_limited');
   });
 
   it('accepts a code once, also when it arrives twice at the same time', async () => {
