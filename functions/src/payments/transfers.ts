@@ -79,19 +79,21 @@ async function attemptTransfer(services: Services, entry: OwedEntry): Promise<At
   return awaitProvider(services, 'sendPayout', call);
 }
 
-/** Returns false if the attempt must not be sent: it is on hold, or no longer the current one. */
+/**
+ * Returns false if the attempt must not be sent: it is on hold, or no longer the current one. It
+ * rereads the entry, because the operator can have set a hold during the provider's lookups.
+ */
 async function storeSendIntent(services: Services, entry: OwedEntry): Promise<boolean> {
-  if (entry.isTransferHeld) return false;
-  if (entry.transfer.status === 'pending') return true;
-  const canSend = (current: Entry | null) =>
+  const canSend = (current: Entry | null): current is OwedEntry =>
     isSameAttempt(current, entry) && !current.isTransferHeld;
-  const changes: Partial<Entry> = {
-    state: entry.state === 'payout_failed' ? 'won' : entry.state,
-    transfer: { ...entry.transfer, status: 'pending' },
-  };
-  return canSend(
-    await updateEntry(services, entry, (current) => (canSend(current) ? changes : null)),
-  );
+  const stored = await updateEntry(services, entry, (current) => {
+    if (!canSend(current) || current.transfer.status === 'pending') return null;
+    return {
+      state: current.state === 'payout_failed' ? 'won' : current.state,
+      transfer: { ...current.transfer, status: 'pending' },
+    };
+  });
+  return canSend(stored);
 }
 
 async function recordSuccess(

@@ -58,8 +58,11 @@ export async function settleChallenge(services: Services, challenge: Challenge):
   });
 }
 
-/** Throws if an edit has changed the input since an earlier run applied a part of its result. */
-function needsOutcome(entry: ScoredEntry, result: SettlementResult): boolean {
+/** Throws if the entry has another outcome, which means that an edit has changed the input. */
+function needsOutcome(
+  entry: Pick<Entry, 'id' | 'outcome' | 'payoutCents'>,
+  result: SettlementResult,
+): boolean {
   if (entry.outcome === null) return true;
   if (entry.outcome === result.state && entry.payoutCents === result.payoutCents) return false;
   throw new Error(`The stored outcome of entry ${entry.id} differs from the computed outcome`);
@@ -69,10 +72,13 @@ function applyChunk(services: Services, challengeId: string, chunk: Decision[]):
   const getRef = ({ entry }: Decision) =>
     getEntryRef(services, { challengeId, userId: entry.userId });
   return services.firestore.runTransaction(async (transaction) => {
-    const snapshots = await transaction.getAll(...chunk.map(getRef), { fieldMask: ['outcome'] });
+    const fieldMask = ['id', 'outcome', 'payoutCents'];
+    const snapshots = await transaction.getAll(...chunk.map(getRef), { fieldMask });
     const nowMs = services.clock.now();
     for (const [index, decision] of chunk.entries()) {
-      if (snapshots[index]?.get('outcome') !== null) continue;
+      // An entry is missing if another run has finished and its owner has deleted the account.
+      const stored = snapshots[index]?.data();
+      if (!stored || !needsOutcome(stored, decision.result)) continue;
       transaction.update(getRef(decision), getOutcomeChanges(decision, nowMs));
     }
   });

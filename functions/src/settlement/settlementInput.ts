@@ -3,12 +3,12 @@ import {
   type DayResult,
   type Entry,
   findDayResult,
+  isCompeting,
   type SettlementEntry,
 } from '@stakewalk/domain';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { createDayResult } from '../challenges/dayResults';
-import { isWithdrawn } from '../payments/withdrawals';
 import type { Services } from '../services';
 import { getEntries } from '../shared/documents';
 
@@ -22,11 +22,6 @@ export interface ScoredEntry extends SettlementEntry, Pick<Entry, 'outcome' | 'p
   completedDayResults: DayResult[] | null;
 }
 
-/** True if the entry's stake is in the pool, whether or not settlement has reached it. */
-export function isParticipant(entry: Pick<Entry, 'state' | 'outcome'>): boolean {
-  return entry.state !== 'pending_payment' && !isWithdrawn(entry);
-}
-
 /** Streams the entries and keeps only what settlement needs, which bounds its memory. */
 export async function readScoredEntries(
   services: Services,
@@ -38,7 +33,7 @@ export async function readScoredEntries(
   const entries: ScoredEntry[] = [];
   for await (const snapshot of stream) {
     const entry = snapshot.data();
-    if (isParticipant(entry)) entries.push(scoreEntry(challenge, snapshot.id, entry));
+    if (isCompeting(entry)) entries.push(scoreEntry(challenge, snapshot.id, entry));
   }
   return entries;
 }

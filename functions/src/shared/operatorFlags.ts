@@ -28,7 +28,7 @@ export interface OperatorFlag {
 
 export type FlagSubject = Pick<Entry, 'id' | 'challengeId' | 'userId'> | { challengeId: string };
 
-export function getOperatorFlags(services: Services) {
+export function getOperatorFlags(services: Pick<Services, 'firestore'>) {
   return getCollection<OperatorFlag>(services, 'operatorFlags');
 }
 

@@ -1,8 +1,7 @@
-import { type Entry, isMoneyOwed, Refusal, type User } from '@stakewalk/domain';
+import { type Entry, isCompeting, isMoneyOwed, Refusal, type User } from '@stakewalk/domain';
 
 import { closePayment } from '../payments/stakePayments';
 import type { Caller, Services } from '../services';
-import { isParticipant } from '../settlement/settlementInput';
 import {
   getChallengeRef,
   getUserRef,
@@ -52,7 +51,7 @@ async function isBlocking(services: Services, entry: Entry): Promise<boolean> {
   if (entry.state === 'pending_payment' || entry.state === 'staked' || isMoneyOwed(entry)) {
     return true;
   }
-  if (!isParticipant(entry)) return false;
+  if (!isCompeting(entry)) return false;
   // An interrupted settlement reads every participant again, including those that it has applied.
   const challenge = await readDocument(getChallengeRef(services, entry.challengeId));
   return challenge?.state !== 'settled';
