@@ -5,6 +5,8 @@ import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/
 import { MIN_PARTICIPANT_COUNT_FOR_ESTIMATE } from '@stakewalk/domain';
 import { doc, type Firestore, setLogLevel, writeBatch } from 'firebase/firestore';
 
+import { recordProject } from '../../dev/scripts/indexes/projectLog';
+
 /**
  * - `stranger`: has an account and no relation to any challenge.
  * - `invitee`: has presented the code of `invite`.
@@ -81,6 +83,7 @@ export function setUpRules(projectId: string) {
   beforeAll(async () => {
     // The SDK logs every denied request.
     setLogLevel('silent');
+    recordProject(projectId);
     const rules = readFileSync(path.join(__dirname, '../../firestore.rules'), 'utf8');
     environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
     await environment.clearFirestore();

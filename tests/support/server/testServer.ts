@@ -5,7 +5,7 @@ import { deleteApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { createEmulatorApp } from '../../../dev/functions/adminApp';
+import { clearEmulatorProject, createEmulatorApp } from '../../../dev/functions/adminApp';
 import { drainScheduler } from '../../../dev/functions/drainScheduler';
 import { createFakePayments } from '../../../dev/functions/fakePayments';
 import { createFakeSubscriptions } from '../../../dev/functions/fakeSubscriptions';
@@ -22,8 +22,7 @@ export const INITIAL_TIME_MS = Date.parse('2027-03-01T15:00:00Z');
 const testName = path.basename(expect.getState().testPath ?? '', '.test.ts').toLowerCase();
 export const projectId = `demo-${testName}`;
 
-const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;
-if (!emulatorHost || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
+if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
   throw new Error('FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST must be set');
 }
 
@@ -60,9 +59,7 @@ export async function resetServer(): Promise<void> {
   faults = {};
   sentEmails.length = 0;
   logLines.length = 0;
-  const url = `http://${emulatorHost}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-  const response = await fetch(url, { method: 'DELETE' });
-  if (!response.ok) throw new Error(`Clearing ${projectId} failed with status ${response.status}`);
+  await clearEmulatorProject(projectId);
 }
 
 beforeEach(resetServer);
