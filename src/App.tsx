@@ -4,8 +4,7 @@ import { Comfortaa_500Medium } from '@expo-google-fonts/comfortaa/500Medium';
 import { Comfortaa_700Bold } from '@expo-google-fonts/comfortaa/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -22,6 +21,9 @@ import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 import type { AppServices } from './services/appServices';
 
+// The first screen hides the splash, so that no empty frame shows while the cache is restored.
+void preventAutoHideAsync();
+
 export function App({ services }: { services: AppServices }) {
   const [areFontsLoaded, fontError] = useFonts({
     Comfortaa_500Medium,
@@ -32,9 +34,6 @@ export function App({ services }: { services: AppServices }) {
   const isReady = (areFontsLoaded || fontError !== null) && userId !== undefined;
 
   useDeviceSignals(services.connectivity);
-  useEffect(() => {
-    if (isReady) hideSplashScreen();
-  }, [isReady]);
 
   if (!isReady) return null;
   return (

@@ -59,3 +59,11 @@ export function canConfirmSteps(entry: Entry, challenge: Challenge, nowMs: Epoch
     canUploadSteps(challenge, nowMs)
   );
 }
+
+/** True while winnings wait for the owner to set up or fix their payout account. */
+export function needsPayoutAccount({ transfer }: Pick<Entry, 'transfer'>): boolean {
+  return (
+    transfer?.kind === 'payout' &&
+    (transfer.status === 'awaiting_account' || transfer.status === 'failed')
+  );
+}

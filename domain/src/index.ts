@@ -1,5 +1,6 @@
 export * from './callables';
 export * from './challengeRules';
+export * from './durations';
 export * from './entryRules';
 export * from './format';
 export * from './input/identity';

@@ -23,15 +23,19 @@ export interface BannerProps {
   message: string;
   title?: string;
   icon?: IconName;
+  /** Has screen readers speak the banner when it appears. An error is always spoken. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ tone, message, title, icon, action }: BannerProps) {
+export function Banner(props: BannerProps) {
+  const { tone, message, title, icon, action, isAnnounced = tone === 'error' } = props;
   const backgroundColor = useThemeColors().tones[tone].background;
 
   useEffect(() => {
-    if (tone === 'error') AccessibilityInfo.announceForAccessibility(message);
-  }, [tone, message]);
+    if (isAnnounced)
+      AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
+  }, [isAnnounced, title, message]);
 
   return (
     <View style={[styles.banner, { backgroundColor }]}>

@@ -1,7 +1,7 @@
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
+interface ConfirmSheetProps extends Omit<SheetProps, 'children' | 'isLocked'> {
   confirmLabel: string;
   cancelLabel: string;
   onConfirm: () => void;
@@ -12,14 +12,19 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
 export function ConfirmSheet(props: ConfirmSheetProps) {
   const { confirmLabel, cancelLabel, onConfirm, isDestructive, isBusy, ...sheetProps } = props;
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} isLocked={isBusy}>
       <Button
         variant={isDestructive ? 'destructive' : 'primary'}
         label={confirmLabel}
         isBusy={isBusy}
         onPress={onConfirm}
       />
-      <Button variant="secondary" label={cancelLabel} onPress={sheetProps.onClose} />
+      <Button
+        variant="secondary"
+        label={cancelLabel}
+        isDisabled={isBusy}
+        onPress={sheetProps.onClose}
+      />
     </Sheet>
   );
 }

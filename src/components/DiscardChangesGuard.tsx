@@ -1,6 +1,8 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState } from 'react';
+
+import { useBackInterception } from '@/hooks/useBackInterception';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -9,12 +11,7 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges, ({ data: { action } }) => {
-    // The back button and the swipe send these two. A submitted form leaves with another action.
-    const isGoingBack = action.type === 'GO_BACK' || action.type === 'POP';
-    if (isGoingBack) setBlockedAction(action);
-    else navigation.dispatch(action);
-  });
+  useBackInterception(hasChanges, setBlockedAction);
 
   return (
     blockedAction && (

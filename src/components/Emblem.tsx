@@ -25,9 +25,9 @@ export function Emblem({ icon, size: fullSize = 190, tone = 'accent' }: EmblemPr
   const { height } = useWindowDimensions();
   const colors = useThemeColors();
   const { foreground, background } = colors.tones[tone];
-  const arrival = useAnimatedFraction(1);
-  const arrivalStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: 0.85 + 0.15 * arrival.get() }],
+  const animationProgress = useAnimatedFraction(1);
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 0.85 + 0.15 * animationProgress.get() }],
   }));
 
   const size = Math.min(
@@ -41,7 +41,7 @@ export function Emblem({ icon, size: fullSize = 190, tone = 'accent' }: EmblemPr
   return (
     <Animated.View
       aria-hidden
-      style={[styles.ring, getDiameter(1), { borderColor: `${ringColor}24` }, arrivalStyle]}
+      style={[styles.ring, getDiameter(1), { borderColor: `${ringColor}24` }, scaleStyle]}
     >
       <View
         style={[

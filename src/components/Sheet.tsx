@@ -6,7 +6,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { t } from 'i18next';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ComponentProps, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,21 +15,28 @@ import { GAP, GUTTER, MOTION, RADII } from '@/theme/metrics';
 import { useThemeColors } from '@/theme/useThemeColors';
 
 import { AppText } from './AppText';
+import { useSheetRegistration } from './SheetHost';
 
 export interface SheetProps {
   title: string;
   message?: string;
   /** Called when the user dismisses the sheet. The parent closes the sheet by unmounting it. */
   onClose: () => void;
+  /** Prevents dismissal while a request runs that closing the sheet would not stop. */
+  isLocked?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet as tall as its content. It opens when it is mounted. */
-export function Sheet({ title, message, onClose, children }: SheetProps) {
+export function Sheet({ title, message, onClose, isLocked = false, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
-  useAndroidBack(onClose);
+  const requestClose = () => {
+    if (!isLocked) onClose();
+  };
+  useSheetRegistration();
+  useAndroidBack(requestClose);
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
@@ -42,8 +49,9 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={title}
-      animationConfigs={{ duration: MOTION.longMs }}
-      backdropComponent={SheetBackdrop}
+      animationConfigs={{ duration: MOTION.durationMs }}
+      backdropComponent={isLocked ? LockedSheetBackdrop : SheetBackdrop}
+      enablePanDownToClose={!isLocked}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={onClose}
@@ -51,8 +59,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
     >
       <BottomSheetScrollView>
         <View
-          accessibilityViewIsModal
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
         >
           <View style={styles.heading}>
@@ -86,7 +93,12 @@ function SheetHandle() {
   );
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps) {
+function LockedSheetBackdrop(props: BottomSheetBackdropProps) {
+  // Snapping to the open position ignores the press, where `none` would pass it to the screen.
+  return <SheetBackdrop {...props} pressBehavior={0} />;
+}
+
+function SheetBackdrop(props: ComponentProps<typeof BottomSheetBackdrop>) {
   return (
     <BottomSheetBackdrop
       {...props}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -21,6 +21,7 @@ const toastConfig: ToastConfig = {
 
 export function showToast(tone: ToastTone, message: string): void {
   const visibilityTime = Math.max(MIN_VISIBLE_MS, message.length * READING_MS_PER_CHARACTER);
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({ type: tone, text1: message, visibilityTime });
 }
 
@@ -35,8 +36,8 @@ export function ToastHost() {
 function ToastBanner({ tone, message }: { tone: ToastTone; message?: string }) {
   if (!message) return null;
   return (
-    <View aria-live="polite" style={styles.toast}>
-      <Banner tone={tone} message={message} />
+    <View style={styles.toast}>
+      <Banner tone={tone} message={message} isAnnounced={false} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { MOTION } from '@/theme/metrics';
 export function useAnimatedFraction(fraction: number): SharedValue<number> {
   const progress = useSharedValue(0);
   useEffect(() => {
-    const timing = { duration: MOTION.longMs, easing: Easing.out(Easing.cubic) };
+    const timing = { duration: MOTION.durationMs, easing: Easing.out(Easing.cubic) };
     progress.set(withTiming(Math.min(fraction, 1), timing));
   }, [fraction, progress]);
   return progress;

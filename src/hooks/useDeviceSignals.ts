@@ -11,6 +11,8 @@ export function useDeviceSignals(connectivity: Connectivity): void {
     [connectivity],
   );
   useEffect(() => {
+    // iOS also mounts the app when it starts it for a background task.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     );

@@ -4,20 +4,20 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 
-const DEFAULT_INTERVAL_MS = 15_000;
+const UPDATE_INTERVAL_MS = 15_000;
 
-/** The current time, updated every `intervalMs` and when the app returns to the foreground. */
-export function useNow(intervalMs = DEFAULT_INTERVAL_MS): EpochMs {
+/** The current time, updated periodically and when the app returns to the foreground. */
+export function useNow(): EpochMs {
   const { clock } = useServices();
   const [nowMs, setNowMs] = useState(() => clock.now());
   useEffect(() => {
     const updateTime = () => setNowMs(clock.now());
-    const timer = setInterval(updateTime, intervalMs);
+    const timer = setInterval(updateTime, UPDATE_INTERVAL_MS);
     const unsubscribe = focusManager.subscribe(updateTime);
     return () => {
       clearInterval(timer);
       unsubscribe();
     };
-  }, [clock, intervalMs]);
+  }, [clock]);
   return nowMs;
 }

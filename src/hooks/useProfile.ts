@@ -13,7 +13,6 @@ export function useProfileQuery(): UseQueryResult<User> {
   return useQuery({
     queryKey: QUERY_KEYS.profile,
     gcTime: Infinity,
-    refetchOnWindowFocus: 'always',
     queryFn: async () => {
       const user = await findDocument<User>(firebase, `users/${userId}`);
       if (user) return user;

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   DefaultTheme,
@@ -7,9 +6,11 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { SheetHost } from '@/components/SheetHost';
 import { useIncomingLink } from '@/context/IncomingLinkContext';
 import { PrivacyScreen } from '@/features/legal/PrivacyScreen';
 import { RulesScreen } from '@/features/legal/RulesScreen';
@@ -49,11 +50,14 @@ export function RootStack({ canOpenInvite, children }: RootStackProps) {
   return (
     <NavigationContainer
       ref={navigationRef}
-      onReady={() => setIsReady(true)}
+      onReady={() => {
+        setIsReady(true);
+        hideSplashScreen();
+      }}
       documentTitle={{ enabled: false }}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator
           screenOptions={{
             headerShown: false,
@@ -65,7 +69,7 @@ export function RootStack({ canOpenInvite, children }: RootStackProps) {
           <Stack.Screen name="Rules" component={RulesScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

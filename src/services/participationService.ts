@@ -6,17 +6,9 @@ import {
   isCompeting,
   sumEntrySteps,
 } from '@stakewalk/domain';
-import {
-  and,
-  collection,
-  collectionGroup,
-  getCount,
-  or,
-  query,
-  where,
-} from 'firebase/firestore/lite';
+import { and, collection, collectionGroup, or, query, where } from 'firebase/firestore/lite';
 
-import { findDocument, listDocuments } from './firebase/documents';
+import { countDocuments, findDocument, listDocuments } from './firebase/documents';
 import type { FirebaseClient } from './firebase/firebaseClient';
 
 /** The states in which the provider still holds an entry's money. */
@@ -85,5 +77,5 @@ export async function fetchOwnRaceRank(
   if (entry.challengeType !== 'race' || !isCompeting(entry)) return null;
   const participants = collection(firestore, `challenges/${entry.challengeId}/participants`);
   const ahead = query(participants, where('totalSteps', '>', sumEntrySteps(entry)));
-  return (await getCount(ahead)).data().count + 1;
+  return (await countDocuments(ahead)) + 1;
 }

@@ -17,7 +17,7 @@ const MAX_PERSISTED_LIST_LENGTH = 3 * PAGE_SIZE;
 export function createQueryClient({ firebase }: AppServices): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { staleTime: STALE_TIME_MS, retry: 1 },
+      queries: { staleTime: STALE_TIME_MS, retry: 1, refetchOnWindowFocus: 'always' },
       // The default would hold an offline request and send it later. Money never moves unattended.
       mutations: { networkMode: 'always', gcTime: 0 },
       // A restored query must not be collected before the screen that shows it is opened.

@@ -22,7 +22,7 @@ export const QUERY_KEYS = {
   stepAccess: [DEVICE, 'stepAccess'],
   stepHistory: [DEVICE, 'stepHistory'],
   dayTotals: [DEVICE, 'dayTotals'],
-  stepSync: [DEVICE, 'stepSync'],
+  hasStepReadFailed: [DEVICE, 'hasStepReadFailed'],
 
   paymentCheck: (challengeId: string, attemptMs: number) => [
     'paymentCheck',

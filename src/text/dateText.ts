@@ -1,13 +1,8 @@
-import type { EpochMs } from '@stakewalk/domain';
+import { DAY_MS, type EpochMs, HOUR_MS, MINUTE_MS, SECOND_MS } from '@stakewalk/domain';
 import dayjs, { type Dayjs } from 'dayjs';
 import { t } from 'i18next';
 
 // Instants are shown in the phone's time zone. A challenge's dates are calendar dates with no zone.
-
-const MS_PER_SECOND = 1_000;
-const MS_PER_MINUTE = 60 * MS_PER_SECOND;
-const MS_PER_HOUR = 60 * MS_PER_MINUTE;
-const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 interface DateSpan {
   startDate: string;
@@ -66,30 +61,36 @@ export function countDaysUntil(instantMs: EpochMs, nowMs: EpochMs): number {
   return dayjs(instantMs).startOf('day').diff(dayjs(nowMs).startOf('day'), 'day');
 }
 
+/** `Today`, `Tomorrow` or `Wed, Jan 13` */
+export function describeDay(instantMs: EpochMs, nowMs: EpochMs): string {
+  const dayCount = countDaysUntil(instantMs, nowMs);
+  if (dayCount === 0) return t('time.today');
+  return dayCount === 1 ? t('time.tomorrow') : formatWeekdayDate(instantMs);
+}
+
 /** `5 h 48 min`, rounded down, so that the time left is never overstated. */
 export function formatCountdown(durationMs: number): string {
-  const hours = Math.floor(durationMs / MS_PER_HOUR);
-  const minutes = Math.floor((durationMs % MS_PER_HOUR) / MS_PER_MINUTE);
+  const hours = Math.floor(durationMs / HOUR_MS);
+  const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
   return hours > 0 ? t('time.hoursMinutes', { hours, minutes }) : t('time.minutes', { minutes });
 }
 
 /** `30 seconds`, `4 minutes` or `2 hours`, rounded up. */
 export function describeDuration(durationMs: number): string {
-  if (durationMs < MS_PER_MINUTE) {
-    return t('time.secondCount', { count: Math.ceil(durationMs / MS_PER_SECOND) });
+  if (durationMs < MINUTE_MS) {
+    return t('time.secondCount', { count: Math.ceil(durationMs / SECOND_MS) });
   }
-  return durationMs <= 1.5 * MS_PER_HOUR
-    ? t('time.minuteCount', { count: Math.ceil(durationMs / MS_PER_MINUTE) })
-    : t('time.hourCount', { count: Math.ceil(durationMs / MS_PER_HOUR) });
+  return durationMs <= 1.5 * HOUR_MS
+    ? t('time.minuteCount', { count: Math.ceil(durationMs / MINUTE_MS) })
+    : t('time.hourCount', { count: Math.ceil(durationMs / HOUR_MS) });
 }
 
 export function describeAge(instantMs: EpochMs, nowMs: EpochMs): string {
   const ageMs = nowMs - instantMs;
-  if (ageMs < MS_PER_MINUTE) return t('time.justNow');
-  if (ageMs < MS_PER_HOUR)
-    return t('time.minutesAgo', { count: Math.floor(ageMs / MS_PER_MINUTE) });
-  if (ageMs < MS_PER_DAY) return t('time.hoursAgo', { count: Math.floor(ageMs / MS_PER_HOUR) });
-  return t('time.daysAgo', { count: Math.floor(ageMs / MS_PER_DAY) });
+  if (ageMs < MINUTE_MS) return t('time.justNow');
+  if (ageMs < HOUR_MS) return t('time.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
+  if (ageMs < DAY_MS) return t('time.hoursAgo', { count: Math.floor(ageMs / HOUR_MS) });
+  return t('time.daysAgo', { count: Math.floor(ageMs / DAY_MS) });
 }
 
 /** `America/New_York` becomes `New York`. */

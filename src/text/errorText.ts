@@ -1,4 +1,4 @@
-import { INPUT_ERROR_CODES, Refusal, type RefusalDetails } from '@stakewalk/domain';
+import { INPUT_ERROR_CODES, Refusal, type RefusalDetails, SECOND_MS } from '@stakewalk/domain';
 import { t } from 'i18next';
 
 import { describeDuration } from './dateText';
@@ -11,7 +11,7 @@ export function describeError(error: Error): string {
 export function describeRefusal(details: RefusalDetails): string {
   return t(`refusals.${details.code}`, {
     count: details.remainingAttemptCount,
-    duration: describeDuration((details.retryAfterSeconds ?? 0) * 1_000),
+    duration: describeDuration((details.retryAfterSeconds ?? 0) * SECOND_MS),
   });
 }
 

@@ -14,6 +14,7 @@ import { useUserId } from '@/context/SessionContext';
 import { TermsCard } from '@/features/challenge/components/TermsCard';
 import { OutcomesCard } from '@/features/outcomes/OutcomesCard';
 import { StepAccessWarning } from '@/features/steps/components/StepAccessWarning';
+import { useBackInterception } from '@/hooks/useBackInterception';
 import { useChallengeView } from '@/hooks/useChallengeView';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
@@ -35,33 +36,41 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
     }
     navigation.popTo('Challenge', { challengeId });
   });
-  const attempt = payment.data;
+  const { attempt } = payment;
+  // The provider's sheet and its result belong to this screen.
+  useBackInterception(payment.isPending);
   const isRetry =
-    payment.isError || attempt?.status === 'declined' || attempt?.status === 'checking';
+    payment.error !== null || attempt?.status === 'declined' || attempt?.status === 'checking';
 
-  const footer = view && (
-    <>
-      <ErrorBanner error={payment.error} />
-      {attempt?.status === 'declined' && (
-        <Banner tone="error" title={t('checkout.declined')} message={attempt.message} />
-      )}
-      {attempt?.status === 'checking' && (
-        <Banner
-          tone="pending"
-          title={t('checkout.checkingTitle')}
-          message={t('checkout.checking')}
-        />
-      )}
-      <PayButton
-        icon={isRetry ? 'refresh' : 'lock-closed'}
-        label={
-          isRetry ? t('common.retry') : t('checkout.pay', { cents: view.challenge.buyInCents })
-        }
-        isBusy={payment.isPending}
-        onPress={payment.mutate}
-      />
-    </>
-  );
+  const footer =
+    attempt?.status === 'expired' ? (
+      <Banner isAnnounced tone="warning" message={t('checkout.expired')} />
+    ) : (
+      view && (
+        <>
+          <ErrorBanner error={payment.error} />
+          {attempt?.status === 'declined' && (
+            <Banner tone="error" title={t('checkout.declined')} message={attempt.message} />
+          )}
+          {attempt?.status === 'checking' && (
+            <Banner
+              tone="pending"
+              isAnnounced
+              title={t('checkout.checkingTitle')}
+              message={t('checkout.checking')}
+            />
+          )}
+          <PayButton
+            icon={isRetry ? 'refresh' : 'lock-closed'}
+            label={
+              isRetry ? t('common.retry') : t('checkout.pay', { cents: view.challenge.buyInCents })
+            }
+            isBusy={payment.isPending}
+            onPress={payment.start}
+          />
+        </>
+      )
+    );
 
   return (
     <ScrollScreen header={<StackHeader isModal title={t('checkout.title')} />} footer={footer}>

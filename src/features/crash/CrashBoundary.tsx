@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
@@ -27,7 +28,10 @@ export function CrashBoundary({ userId, children }: CrashBoundaryProps) {
   return (
     <ErrorBoundary
       FallbackComponent={CrashView}
-      onError={(error) => crashReporter.reportError(error)}
+      onError={(error) => {
+        crashReporter.reportError(error);
+        hideSplashScreen();
+      }}
       onReset={removeCache}
     >
       {children}

@@ -1,6 +1,7 @@
 import { FEE_BPS_BY_TYPE } from '@stakewalk/domain';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
+import { useState } from 'react';
 
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { OptionGroup } from '@/components/OptionGroup';
@@ -26,6 +27,7 @@ export function HostScreen({ route }: ScreenProps<'Host'>) {
   const form = useHostForm(route.params?.rematch);
   const { terms, setValue } = form;
   const { type, goalSteps, buyInCents } = terms;
+  const [hasTypedText, setHasTypedText] = useState(false);
   const goalHint = useGoalHint(goalSteps);
 
   if (!payments.isAvailable) {
@@ -61,7 +63,7 @@ export function HostScreen({ route }: ScreenProps<'Host'>) {
         value={goalSteps}
         onChange={(value) => setValue('goalSteps', value)}
       />
-      <BuyInInput form={form} />
+      <BuyInInput form={form} onType={() => setHasTypedText(true)} />
       <OptionGroup
         label={t('host.starts')}
         isScrollable
@@ -88,7 +90,7 @@ export function HostScreen({ route }: ScreenProps<'Host'>) {
           participantCount={1}
         />
       )}
-      <DiscardChangesGuard hasChanges={form.hasTypedText} />
+      <DiscardChangesGuard hasChanges={hasTypedText} />
     </ScrollScreen>
   );
 }

@@ -74,7 +74,7 @@ export function ShareInviteButton({ participation }: { participation: Participat
               {code}
             </AppText>
           </View>
-          {copy.data && <Banner tone="success" message={t('invite.copied')} />}
+          {copy.data && <Banner isAnnounced tone="success" message={t('invite.copied')} />}
           <Button icon="share-outline" label={t('invite.send')} onPress={openShareSheet} />
         </Sheet>
       )}

@@ -11,8 +11,8 @@ const SECTIONS = [
 ] as const;
 
 export function PrivacyScreen() {
-  const sections = SECTIONS.map(({ key, ...look }) => ({
-    ...look,
+  const sections = SECTIONS.map(({ key, ...appearance }) => ({
+    ...appearance,
     heading: t(`privacy.${key}.heading`),
     body: t(`privacy.${key}.body`),
   }));

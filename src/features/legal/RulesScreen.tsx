@@ -14,8 +14,8 @@ const SECTIONS = [
 ] as const;
 
 export function RulesScreen() {
-  const sections = SECTIONS.map(({ key, ...look }) => ({
-    ...look,
+  const sections = SECTIONS.map(({ key, ...appearance }) => ({
+    ...appearance,
     heading: t(`rules.${key}.heading`),
     body: t(`rules.${key}.body`),
   }));

@@ -1,4 +1,4 @@
-import { isCompeting } from '@stakewalk/domain';
+import { isCompeting, needsPayoutAccount } from '@stakewalk/domain';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,7 +26,7 @@ import { GUTTER } from '@/theme/metrics';
 
 import { getReceiptLines } from './receipt';
 import type { ResultKind } from './resultKind';
-import { getMoneyLocation, RESULT_LOOKS } from './resultText';
+import { getMoneyLocation, RESULT_ICONS } from './resultText';
 import { useMarkResultSeen } from './useMarkResultSeen';
 
 interface ResultViewProps {
@@ -40,8 +40,7 @@ export function ResultView({ participation, kind, onRefresh }: ResultViewProps) 
   const nowMs = useNow();
   const { entry, challenge } = participation;
   const { type, lengthDays, goalSteps, buyInCents, visibility } = challenge;
-  const needsAccount =
-    entry.transfer?.status === 'awaiting_account' || entry.state === 'payout_failed';
+  const needsAccount = needsPayoutAccount(entry);
   useMarkResultSeen(entry);
 
   // A loss gets no prompt to win the money back: there the rematch is offered quietly, at the end.
@@ -70,7 +69,7 @@ export function ResultView({ participation, kind, onRefresh }: ResultViewProps) 
       }
       onRefresh={onRefresh}
     >
-      <Emblem {...RESULT_LOOKS[kind]} size={146} />
+      <Emblem {...RESULT_ICONS[kind]} size={146} />
       <AmountHeadline
         overline={t(`result.${kind}.overline`, { count: lengthDays })}
         amountCents={entry.payoutCents ?? 0}

@@ -12,7 +12,7 @@ const FINISHED = { icon: 'checkmark', tone: 'accent' } as const;
 const MISSED = { icon: 'footsteps', tone: 'neutral' } as const;
 const RETURNED = { icon: 'arrow-undo', tone: 'pending' } as const;
 
-export const RESULT_LOOKS: Record<ResultKind, { icon: IconName; tone: Tone }> = {
+export const RESULT_ICONS: Record<ResultKind, { icon: IconName; tone: Tone }> = {
   won: FINISHED,
   everyoneFinished: { icon: 'people', tone: 'accent' },
   lost: MISSED,

@@ -1,4 +1,10 @@
-import { type EpochMs, getChallengePhase, isMoneyOwed, isStakeHeld } from '@stakewalk/domain';
+import {
+  type EpochMs,
+  getChallengePhase,
+  isMoneyOwed,
+  isStakeHeld,
+  needsPayoutAccount,
+} from '@stakewalk/domain';
 import { t } from 'i18next';
 
 import type { Participation } from '@/services/participationService';
@@ -10,11 +16,12 @@ export function describeDeletionBlocker(
   nowMs: EpochMs,
 ): string | null {
   if (isMoneyOwed(entry)) {
-    const needsAccount =
-      entry.transfer?.status === 'awaiting_account' || entry.state === 'payout_failed';
-    return t(needsAccount ? 'deletion.blockers.needsAccount' : 'deletion.blockers.inTransit', {
-      cents: entry.payoutCents ?? 0,
-    });
+    return t(
+      needsPayoutAccount(entry) ? 'deletion.blockers.needsAccount' : 'deletion.blockers.inTransit',
+      {
+        cents: entry.payoutCents ?? 0,
+      },
+    );
   }
   if (entry.state === 'pending_payment') {
     const isUpcoming = getChallengePhase(challenge, nowMs) === 'upcoming';

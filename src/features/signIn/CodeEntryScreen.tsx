@@ -64,7 +64,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
       <CodeInput value={code} hasError={signIn.isError || isIncomplete} onChange={changeCode} />
       {isIncomplete && <Banner tone="error" message={t('inputErrors.code_incomplete')} />}
       <ErrorBanner error={resend.error ?? signIn.error} />
-      {resend.isSuccess && <Banner tone="success" message={t('signIn.codeResent')} />}
+      {resend.isSuccess && <Banner isAnnounced tone="success" message={t('signIn.codeResent')} />}
       <Button
         variant="text"
         label={t('signIn.resend')}

@@ -8,15 +8,18 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { StepAccessView } from './components/StepAccessView';
 import { useSaveStepConsent, useStepAccess } from './hooks/useStepAccess';
+import { useSyncSteps } from './hooks/useStepSync';
 
 export function StepAccessScreen({ navigation }: ScreenProps<'StepAccess'>) {
   const { healthStore } = useServices();
   const saveConsent = useSaveStepConsent();
+  const syncSteps = useSyncSteps();
   const access = useStepAccess() ?? 'not_requested';
   const request = useMutation({
     mutationFn: async () => {
       await healthStore.requestAccess();
       await saveConsent('given');
+      void syncSteps();
     },
   });
   return (

@@ -59,6 +59,14 @@ test('a refused total does not meet the goal', () => {
   expect(day.status).toBe('open');
 });
 
+test("a day that the operator has corrected ignores the phone's total", () => {
+  const [day] = getDays({
+    dayResults: [{ ...createDayResult(0, 3_000), isCorrected: true }],
+    totals: [createDayTotal(0, 9_000, { status: 'counted' })],
+  });
+  expect([day.steps, day.status]).toEqual([3_000, 'missed']);
+});
+
 test("a decided entry shows only the server's totals", () => {
   const [day] = getDays({
     entry: { outcome: 'lost' },

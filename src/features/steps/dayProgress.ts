@@ -39,7 +39,9 @@ export function getDayProgress(
   return Array.from({ length: challenge.lengthDays }, (_, dayIndex) => {
     const range = getDayRange(challenge, dayIndex);
     const result = findDayResult(entry, dayIndex);
-    const storedTotal = isDecided ? undefined : findDayTotal(totals, challenge.id, dayIndex);
+    // The phone's reading cannot change a decided entry, or a day that the operator has corrected.
+    const isFrozen = isDecided || result?.isCorrected === true;
+    const storedTotal = isFrozen ? undefined : findDayTotal(totals, challenge.id, dayIndex);
     const total = storedTotal?.status === 'refused' ? undefined : storedTotal;
     const phoneSteps = total?.steps ?? null;
     const countedSteps = getLargest(
@@ -55,7 +57,7 @@ export function getDayProgress(
       if ((countedSteps ?? 0) >= challenge.goalSteps) return 'met';
       if ((steps ?? 0) >= challenge.goalSteps) return isToday ? 'met' : 'waiting';
       if (isToday) return 'open';
-      return isDecided || entry.isFinal || syncedAt >= range.endMs ? 'missed' : 'waiting';
+      return isFrozen || entry.isFinal || syncedAt >= range.endMs ? 'missed' : 'waiting';
     };
 
     const countedAt = getLargest(total?.countedAt, result?.submittedAt);

@@ -5,7 +5,6 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Emblem } from '@/components/Emblem';
-import { ErrorBanner } from '@/components/ErrorBanner';
 import { ListRow } from '@/components/ListRow';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -53,7 +52,7 @@ export function PaywallView() {
       footer={
         <>
           <OfflineBanner message={t('common.offlineChanges')} />
-          <ErrorBanner error={purchase.error} />
+          {purchase.isError && <Banner tone="error" message={t('subscription.unconfirmed')} />}
           {purchase.data?.status === 'declined' && (
             <Banner tone="error" title={t('checkout.declined')} message={purchase.data.message} />
           )}
@@ -80,10 +79,10 @@ export function PaywallView() {
         {t(`subscription.renewal.${period}`, { price })}
       </AppText>
       <RowGroup>
-        {BENEFITS.map(({ key, ...look }) => (
+        {BENEFITS.map(({ key, ...appearance }) => (
           <ListRow
             key={key}
-            {...look}
+            {...appearance}
             title={t(`subscription.benefits.${key}`)}
             subtitle={t(`subscription.benefits.${key}Hint`)}
           />

@@ -1,4 +1,4 @@
-import { type Entry, isMoneyOwed, isStakeHeld } from '@stakewalk/domain';
+import { type Entry, isMoneyOwed, isStakeHeld, needsPayoutAccount } from '@stakewalk/domain';
 
 import type { Participation } from '@/services/participationService';
 
@@ -24,9 +24,7 @@ export function summarizeWallet(participations: Participation[]): WalletSummary 
   return summary;
 }
 
-function getOwedCategory({ state, transfer }: Entry): keyof WalletSummary {
-  if (transfer?.status === 'awaiting_account') return 'awaitingAccountCents';
-  return state === 'payout_failed' && transfer?.status === 'failed'
-    ? 'failedPayoutCents'
-    : 'inTransitCents';
+function getOwedCategory(entry: Entry): keyof WalletSummary {
+  if (!needsPayoutAccount(entry)) return 'inTransitCents';
+  return entry.transfer?.status === 'failed' ? 'failedPayoutCents' : 'awaitingAccountCents';
 }

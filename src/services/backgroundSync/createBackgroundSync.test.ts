@@ -98,8 +98,8 @@ describe('the task', () => {
     expect(mockRegistrations.size).toBe(1);
   });
 
-  test('unregisters itself once every challenge is past its cutoff', async () => {
-    addParticipation({ dayBoundariesMs: [-48, -24].map(getTimeMs) });
+  test('unregisters itself once every challenge has closed its uploads', async () => {
+    addParticipation({ challenge: { isUploadClosed: true } });
 
     await runTask();
 

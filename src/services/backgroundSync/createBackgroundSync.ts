@@ -2,6 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import { defineTask } from 'expo-task-manager';
 import { FirebaseError } from 'firebase/app';
 import pLimit from 'p-limit';
+import { TimeoutError } from 'p-timeout';
 
 import type { BackgroundSync, CrashReporter } from '../appServices';
 import { fetchCurrentParticipations } from '../participationService';
@@ -36,7 +37,8 @@ export function createBackgroundSync(services: BackgroundSyncServices): Backgrou
       return await runTask(services, backgroundSync);
     } catch (error) {
       // A lost connection is normal in the background, and the next run repeats the work.
-      if (!(error instanceof FirebaseError)) services.crashReporter.reportError(error);
+      const isConnectionError = error instanceof FirebaseError || error instanceof TimeoutError;
+      if (!isConnectionError) services.crashReporter.reportError(error);
       return BackgroundTaskResult.Failed;
     }
   });
@@ -47,7 +49,7 @@ async function runTask(
   services: StepSyncServices,
   backgroundSync: BackgroundSync,
 ): Promise<BackgroundTaskResult> {
-  const { firebase, clock } = services;
+  const { firebase } = services;
   await firebase.auth.authStateReady();
   const userId = firebase.auth.currentUser?.uid;
   // The task stays registered: the stored session is unreadable until the first unlock after boot.
@@ -56,7 +58,7 @@ async function runTask(
   const participations = await fetchCurrentParticipations(firebase, userId);
   // Both platforms start the task only when there is a network connection.
   const result = await syncSteps(services, { userId, participations, isOnline: true });
-  if (!participations.some((participation) => isSyncable(participation, clock.now()))) {
+  if (!participations.some(isSyncable)) {
     await backgroundSync.setEnabled(false);
   }
   const isComplete =

@@ -19,10 +19,13 @@ export interface FirebaseClient {
 
 /** Calls a Cloud Function. Rejects with a `Refusal` if the server declined the request. */
 export async function callFunction<Name extends CallableName>(
-  { functions }: FirebaseClient,
+  { auth, functions }: FirebaseClient,
   name: Name,
   request: CallableRequest<Name>,
 ): Promise<CallableResponse<Name>> {
+  // The SDK sends the call without a token if refreshing it fails, which the server would refuse.
+  await auth.authStateReady();
+  await auth.currentUser?.getIdToken();
   const callable = httpsCallable<CallableRequest<Name>, CallableResponse<Name>>(functions, name, {
     timeout: CALLABLE_TIMEOUT_MS,
   });

@@ -1,4 +1,4 @@
-import type { HealthStore, StepAccess, TimeRange } from '@stakewalk/domain';
+import { DAY_MS, type HealthStore, type StepAccess, type TimeRange } from '@stakewalk/domain';
 import { AppState, Linking } from 'react-native';
 import {
   aggregateRecord,
@@ -14,7 +14,6 @@ import {
 } from 'react-native-health-connect';
 
 import {
-  DAY_MS,
   getRecentRange,
   readSensorSteps,
   RECENT_SAMPLE_LIMIT,

@@ -7,12 +7,11 @@ import {
   queryStatisticsCollectionForQuantity,
   requestAuthorization,
 } from '@kingstinct/react-native-healthkit';
-import type { HealthStore, StepAccess, TimeRange } from '@stakewalk/domain';
+import { type HealthStore, MINUTE_MS, type StepAccess, type TimeRange } from '@stakewalk/domain';
 import { Linking } from 'react-native';
 
 import {
   getRecentRange,
-  MINUTE_MS,
   readSensorSteps,
   RECENT_SAMPLE_LIMIT,
   type StepSample,

@@ -1,7 +1,4 @@
-import type { TimeRange } from '@stakewalk/domain';
-
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS, type TimeRange } from '@stakewalk/domain';
 
 /** Number of the newest samples that an access check searches for a sensor sample. */
 export const RECENT_SAMPLE_LIMIT = 100;

@@ -71,9 +71,10 @@ function mergeReading(
   if (previous?.status === 'refused' && isSameRefusedTotal(previous, reading.steps)) {
     return { ...total, status: 'refused' };
   }
-  // A lower reading does not replace a total that is still waiting for its upload.
+  // A total that is waiting for its upload gives way only to a higher one that can be accepted.
   if (previous?.status === 'queued' && previous.steps <= MAX_DAILY_STEPS) {
-    total.steps = Math.max(previous.steps, reading.steps);
+    const isAcceptable = reading.steps <= MAX_DAILY_STEPS;
+    total.steps = isAcceptable ? Math.max(previous.steps, reading.steps) : previous.steps;
   }
   // `entry` can be older than the last upload, so the previous total is evidence too.
   const countedSteps = Math.max(

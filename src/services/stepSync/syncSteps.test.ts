@@ -69,7 +69,7 @@ describe('what is uploaded', () => {
   test.each([
     ['an entry without a payment', { entry: { paymentRef: null } }],
     ['a canceled challenge', { challenge: { state: 'canceled' } }],
-    ['a challenge past its cutoff', { dayBoundariesMs: [-48, -24].map(getTimeMs) }],
+    ['a challenge whose uploads are closed', { challenge: { isUploadClosed: true } }],
     ['an upcoming challenge', { dayBoundariesMs: [24, 48].map(getTimeMs) }],
   ])('nothing is uploaded for %s', async (_, options) => {
     backend.participations = [];
@@ -78,6 +78,16 @@ describe('what is uploaded', () => {
     await runSync();
 
     expect(listUploads()).toEqual([]);
+  });
+
+  test("the last day is uploaded although the phone's clock is past the cutoff", async () => {
+    backend.participations = [];
+    addParticipation({ dayBoundariesMs: [0, 24].map(getTimeMs) });
+    setNow(getTimeMs(48));
+
+    await runSync();
+
+    expect(listUploads()).toEqual([[0, 4_000]]);
   });
 
   test('challenges that share a day read it once', async () => {
@@ -157,6 +167,15 @@ describe('the queue', () => {
     await runSync();
 
     expect(await readStoredTotals()).toMatchObject([{ status: 'queued' }]);
+  });
+
+  test('does not replace a waiting total with a reading over the limit', async () => {
+    await runSync({ isOnline: false });
+    addSteps(150_000, 10, 11);
+
+    await runSync();
+
+    expect(listUploads()).toEqual([[0, 4_000]]);
   });
 
   test('does not replace a waiting total with a lower reading', async () => {

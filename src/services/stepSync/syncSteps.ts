@@ -1,10 +1,4 @@
-import {
-  canReadSteps,
-  canUploadSteps,
-  type Clock,
-  type HealthStore,
-  type StepAccess,
-} from '@stakewalk/domain';
+import { canReadSteps, type Clock, type HealthStore, type StepAccess } from '@stakewalk/domain';
 import pLimit from 'p-limit';
 
 import type { KeyValueStorage } from '../appServices';
@@ -59,9 +53,7 @@ export function syncSteps(
     });
     const { totals, failedReadCount } = await readChallengeDays({
       healthStore,
-      participations: canReadSteps(access)
-        ? participations.filter((participation) => isSyncable(participation, nowMs))
-        : [],
+      participations: canReadSteps(access) ? participations.filter(isSyncable) : [],
       previousTotals,
       nowMs,
     });
@@ -79,7 +71,7 @@ export function takeUnreadRefusals(storage: KeyValueStorage, userId: string): Pr
     const unreadTotals = totals.filter((total) => total.hasUnreadRefusal);
     if (unreadTotals.length > 0) {
       const readTotals = totals.map((total) => ({ ...total, hasUnreadRefusal: false }));
-      await writeDayTotals(storage, userId, readTotals);
+      await storeTotals(storage, userId, readTotals);
     }
     return unreadTotals;
   });
@@ -92,10 +84,15 @@ export function waitForSyncs(): Promise<void> {
 
 /**
  * True while the entry can still need an upload. That includes an unconfirmed payment, which counts
- * if the provider captured it before the start.
+ * if the provider captured it before the start. The cutoff is left to the server's clock.
  */
-export function isSyncable({ entry, challenge }: Participation, nowMs: number): boolean {
-  return entry.outcome === null && entry.paymentRef !== null && canUploadSteps(challenge, nowMs);
+export function isSyncable({ entry, challenge }: Participation): boolean {
+  return (
+    entry.outcome === null &&
+    entry.paymentRef !== null &&
+    challenge.state !== 'canceled' &&
+    !challenge.isUploadClosed
+  );
 }
 
 /** A queued total outlives its challenge until the server has refused it and the user knows. */

@@ -10,7 +10,7 @@ import { TermsRow } from '@/components/TermsRow';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { ChallengeView } from '@/services/challengeService';
 import { joinPhrases } from '@/text/challengeText';
-import { countDaysUntil, formatWeekdayDate, getChallengeDate } from '@/text/dateText';
+import { describeDay } from '@/text/dateText';
 
 interface BrowseListItemProps {
   view: ChallengeView;
@@ -22,8 +22,6 @@ interface BrowseListItemProps {
 export function BrowseListItem({ view, entry, nowMs }: BrowseListItemProps) {
   const navigation = useRootNavigation();
   const { challenge, participantCount } = view;
-  const startDate = getChallengeDate(challenge, 0);
-  const isTomorrow = countDaysUntil(startDate.valueOf(), nowMs) === 1;
   const subtitle =
     challenge.type === 'race'
       ? t('challenge.winnerTakesAll')
@@ -45,7 +43,7 @@ export function BrowseListItem({ view, entry, nowMs }: BrowseListItemProps) {
           <Badge
             tone="pending"
             icon="calendar-outline"
-            label={isTomorrow ? t('time.tomorrow') : formatWeekdayDate(startDate)}
+            label={describeDay(challenge.startMs, nowMs)}
           />
           <Badge
             tone="accent"

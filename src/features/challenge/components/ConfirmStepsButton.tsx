@@ -47,6 +47,7 @@ export function ConfirmStepsButton({
         <Sheet
           title={t('confirmSteps.title')}
           message={t('confirmSteps.message', { cutoff: formatDateTime(challenge.cutoffMs) })}
+          isLocked={confirmation.isPending}
           onClose={closeSheet}
         >
           <View>
@@ -72,7 +73,12 @@ export function ConfirmStepsButton({
             isBusy={confirmation.isPending}
             onPress={confirmation.mutate}
           />
-          <Button variant="secondary" label={t('confirmSteps.later')} onPress={closeSheet} />
+          <Button
+            variant="secondary"
+            label={t('confirmSteps.later')}
+            isDisabled={confirmation.isPending}
+            onPress={closeSheet}
+          />
         </Sheet>
       )}
     </>
@@ -85,7 +91,9 @@ function useConfirmSteps(challengeId: string) {
   const syncSteps = useSyncSteps();
   return useServerMutation(
     async () => {
-      const { access, failedReadCount, totals } = await syncSteps();
+      const result = await syncSteps();
+      if (!result) return false;
+      const { access, failedReadCount, totals } = result;
       const isQueued = totals.some(
         (total) => total.challengeId === challengeId && total.status === 'queued',
       );

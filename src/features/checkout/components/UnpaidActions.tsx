@@ -30,7 +30,12 @@ export function UnpaidActions({ challenge, nowMs }: { challenge: Challenge; nowM
   });
 
   if (getChallengePhase(challenge, nowMs) !== 'upcoming') {
-    return <Banner tone="pending" message={t('unpaid.resolving')} />;
+    return (
+      <Banner
+        tone="pending"
+        message={t(challenge.state === 'open' ? 'unpaid.resolving' : 'unpaid.resolvingRefund')}
+      />
+    );
   }
   return (
     <View style={styles.actions}>

@@ -1,4 +1,4 @@
-import type { StakeStatus } from '@stakewalk/domain';
+import { Refusal, type StakeStatus } from '@stakewalk/domain';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -13,14 +13,18 @@ const CHECK_INTERVAL_MS = 5_000;
 
 export type PaidStatus = Exclude<StakeStatus, 'unpaid'>;
 
-/** `checking` means that money may have moved, and the server has not confirmed it. */
+/**
+ * - `checking`: money may have moved, and the server has not confirmed it.
+ * - `expired`: joining closed during the check, and the provider has canceled the payment.
+ */
 export type PaymentAttempt =
   | { status: PaidStatus }
   | { status: 'checking' }
+  | { status: 'expired' }
   | { status: 'dismissed' }
   | { status: 'declined'; message: string };
 
-/** Runs one attempt per `mutate`. After a timeout it keeps asking the server about the payment. */
+/** Runs one attempt per `start`. After a timeout it keeps asking the server about the payment. */
 export function useStakePayment(challengeId: string, onPaid: (status: PaidStatus) => void) {
   const services = useServices();
   const queryClient = useQueryClient();
@@ -29,11 +33,12 @@ export function useStakePayment(challengeId: string, onPaid: (status: PaidStatus
   });
 
   const isChecking = payment.data?.status === 'checking';
-  const { data: checkedStatus } = useQuery<StakeStatus>({
+  const { data: checkedStatus, error: checkError } = useQuery<StakeStatus>({
     queryKey: QUERY_KEYS.paymentCheck(challengeId, payment.submittedAt),
     enabled: isChecking,
     initialData: 'unpaid',
-    refetchInterval: CHECK_INTERVAL_MS,
+    retry: false,
+    refetchInterval: ({ state }) => !isEntryRemoved(state.error) && CHECK_INTERVAL_MS,
     queryFn: async () => {
       const { status } = await callFunction(services.firebase, 'confirmStake', { challengeId });
       if (status !== 'unpaid') {
@@ -50,7 +55,13 @@ export function useStakePayment(challengeId: string, onPaid: (status: PaidStatus
     if (status === 'staked' || status === 'refunding') reportPaid(status);
   }, [status]);
 
-  return payment;
+  const isExpired = isChecking && isEntryRemoved(checkError);
+  const attempt: PaymentAttempt | undefined = isExpired ? { status: 'expired' } : payment.data;
+  return { attempt, error: payment.error, isPending: payment.isPending, start: payment.mutate };
+}
+
+function isEntryRemoved(error: Error | null): boolean {
+  return error instanceof Refusal && error.details.code === 'entry_not_found';
 }
 
 /** Every step is safe to repeat, so a retry starts from the first. */

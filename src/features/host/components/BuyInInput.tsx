@@ -14,7 +14,7 @@ import type { HostForm } from '../hooks/useHostForm';
 const INCREMENT_CENTS = 500;
 
 /** An amount that can be typed, or changed by $5 with the buttons beside it. */
-export function BuyInInput({ form }: { form: HostForm }) {
+export function BuyInInput({ form, onType }: { form: HostForm; onType: () => void }) {
   const backgroundColor = useThemeColors().tones.accent.background;
   const { min, max } = GROUP_BUY_IN_CENTS;
 
@@ -39,6 +39,7 @@ export function BuyInInput({ form }: { form: HostForm }) {
       label={t('host.buyIn')}
       inputMode="numeric"
       selectTextOnFocus
+      onChange={onType}
       leading={renderButton('remove', -INCREMENT_CENTS)}
       trailing={renderButton('add', INCREMENT_CENTS)}
       style={styles.input}

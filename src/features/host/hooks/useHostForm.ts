@@ -36,7 +36,7 @@ export function useHostForm(rematch: RematchTerms | undefined) {
   const today = dayjs(useNow());
   const suggestedGoal = useSuggestedGoal();
   const creation = useCreateChallenge();
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(hostFormSchema),
     mode: 'onTouched',
     defaultValues: {
@@ -68,7 +68,6 @@ export function useHostForm(rematch: RematchTerms | undefined) {
     terms,
     startDates,
     creation,
-    hasTypedText: Boolean(formState.dirtyFields.buyInCents && formState.touchedFields.buyInCents),
     submit: () =>
       void handleSubmit(({ buyInCents }) => creation.mutate({ ...terms, buyInCents }))(),
   };

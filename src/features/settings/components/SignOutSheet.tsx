@@ -11,13 +11,13 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useParticipations } from '@/hooks/useParticipations';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
-  const { firebase, crashReporter } = useServices();
+  const { firebase } = useServices();
   const isOnline = useIsOnline();
   const syncSteps = useSyncSteps();
   const hasStake = useParticipations().data?.some(({ entry }) => isStakeHeld(entry));
   const signOutRequest = useMutation({
     mutationFn: async () => {
-      await syncSteps().catch((error) => crashReporter.reportError(error));
+      await syncSteps();
       await signOut(firebase.auth);
     },
     onError: showErrorToast,

@@ -17,7 +17,7 @@ import type { Tone } from '@/theme/colors';
 
 type AnsweredAccess = Exclude<StepAccess, 'not_requested'>;
 
-const LOOKS: Record<AnsweredAccess, { icon: IconName; tone: Tone; hasSettings: boolean }> = {
+const APPEARANCES: Record<AnsweredAccess, { icon: IconName; tone: Tone; hasSettings: boolean }> = {
   granted: { icon: 'checkmark', tone: 'success', hasSettings: true },
   granted_no_steps: { icon: 'footsteps', tone: 'warning', hasSettings: true },
   denied: { icon: 'heart-dislike', tone: 'warning', hasSettings: true },
@@ -27,7 +27,7 @@ const LOOKS: Record<AnsweredAccess, { icon: IconName; tone: Tone; hasSettings: b
   locked: { icon: 'lock-closed', tone: 'pending', hasSettings: false },
 };
 
-const PROMISES = [
+const PRIVACY_POINTS = [
   { key: 'stepsOnly', icon: 'footsteps', tone: 'accent' },
   { key: 'oneNumber', icon: 'lock-closed', tone: 'success' },
   { key: 'noNagging', icon: 'notifications-off', tone: 'pending' },
@@ -73,12 +73,12 @@ export function StepAccessView(props: StepAccessViewProps) {
           {t('stepAccess.requestTitle')}
         </AppText>
         <RowGroup>
-          {PROMISES.map(({ key, ...look }) => (
+          {PRIVACY_POINTS.map(({ key, ...appearance }) => (
             <ListRow
               key={key}
-              {...look}
-              title={t(`stepAccess.promises.${key}`)}
-              subtitle={t(`stepAccess.promises.${key}Hint`)}
+              {...appearance}
+              title={t(`stepAccess.privacyPoints.${key}`)}
+              subtitle={t(`stepAccess.privacyPoints.${key}Hint`)}
             />
           ))}
         </RowGroup>
@@ -86,7 +86,7 @@ export function StepAccessView(props: StepAccessViewProps) {
     );
   }
 
-  const { icon, tone, hasSettings } = LOOKS[access];
+  const { icon, tone, hasSettings } = APPEARANCES[access];
   const isReadable = canReadSteps(access);
   return (
     <ScrollScreen header={header}>

@@ -6,7 +6,7 @@ import type { Participation } from '@/services/participationService';
 import { formatDateTime } from '@/text/dateText';
 
 import { getDayProgress, hasFewerPhoneSteps } from '../dayProgress';
-import { useDayTotals } from '../hooks/useStepSync';
+import { useDayTotals, useHasStepReadFailed, useSyncSteps } from '../hooks/useStepSync';
 
 interface SyncNoticesProps {
   /** Entries whose stake is held. */
@@ -14,9 +14,11 @@ interface SyncNoticesProps {
   nowMs: EpochMs;
 }
 
-/** The reminder to sync before the earliest cutoff, and why the phone can show fewer steps. */
+/** A failed read, the reminder to sync before the cutoff, and why the phone can show fewer steps. */
 export function SyncNotices({ participations, nowMs }: SyncNoticesProps) {
   const totals = useDayTotals();
+  const hasReadFailed = useHasStepReadFailed();
+  const syncSteps = useSyncSteps();
   const dueCutoffsMs = participations
     .filter(
       ({ entry, challenge }) =>
@@ -30,6 +32,14 @@ export function SyncNotices({ participations, nowMs }: SyncNoticesProps) {
   );
   return (
     <>
+      {hasReadFailed && participations.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t('sync.readFailedTitle')}
+          message={t('sync.readFailed')}
+          action={{ label: t('common.retry'), onPress: () => void syncSteps() }}
+        />
+      )}
       {dueCutoffsMs.length > 0 && (
         <Banner
           tone="pending"

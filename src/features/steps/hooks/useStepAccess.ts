@@ -1,5 +1,5 @@
 import { canReadSteps, type StepAccess } from '@stakewalk/domain';
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
 import { useUserId } from '@/context/SessionContext';
@@ -20,6 +20,7 @@ export function useStepConsentQuery() {
     queryFn: () => readStepConsent(storage, userId),
     networkMode: 'always',
     staleTime: Infinity,
+    refetchOnWindowFocus: false,
   });
 }
 
@@ -31,7 +32,6 @@ export function useSaveStepConsent(): (consent: StepConsent) => Promise<void> {
     await writeStepConsent(storage, userId, consent);
     queryClient.setQueryData(QUERY_KEYS.stepConsent, consent);
     await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.stepAccess });
-    void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.stepSync });
   };
 }
 
@@ -42,8 +42,6 @@ function useStepAccessQueryOptions() {
     queryKey: QUERY_KEYS.stepAccess,
     queryFn: () => getStepAccess(services, userId),
     networkMode: 'always',
-    // The user changes the permission outside the app, so every return checks it again.
-    refetchOnWindowFocus: 'always',
   });
 }
 
@@ -53,17 +51,20 @@ export function useStepAccess(): StepAccess | undefined {
 }
 
 /**
- * Returns a function that runs `action` only if steps can be read at that moment. Otherwise it
- * opens the explanation, so that nobody stakes money on steps that cannot be counted.
+ * A mutation that runs `action` only if steps can be read at that moment. Otherwise it opens the
+ * explanation, so that nobody stakes money on steps that cannot be counted.
  */
-export function useStepAccessGate(): (action: () => void) => void {
+export function useStepAccessGate(action: () => void) {
   const navigation = useRootNavigation();
   const queryClient = useQueryClient();
   const options = useStepAccessQueryOptions();
-  return (action) => {
-    void queryClient
-      .fetchQuery({ ...options, staleTime: 0 })
-      .then(canReadSteps, () => false)
-      .then((canRead) => (canRead ? action() : navigation.navigate('StepAccess')));
-  };
+  return useMutation({
+    mutationFn: () =>
+      queryClient.fetchQuery({ ...options, staleTime: 0 }).then(canReadSteps, () => false),
+    onSuccess: (canRead) => {
+      if (!navigation.isFocused()) return;
+      if (canRead) action();
+      else navigation.navigate('StepAccess');
+    },
+  });
 }

@@ -20,6 +20,8 @@ export function useStepHistory(): number[] | undefined {
     queryKey: QUERY_KEYS.stepHistory,
     enabled: isReadable,
     networkMode: 'always',
+    // Health Connect limits the number of reads, so a quick return does not repeat these.
+    refetchOnWindowFocus: true,
     queryFn: () => {
       const firstDay = dayjs(clock.now()).subtract(HISTORY_DAY_COUNT, 'day');
       const getDayStartMs = (index: number) => firstDay.add(index, 'day').startOf('day').valueOf();

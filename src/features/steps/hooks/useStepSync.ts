@@ -1,55 +1,59 @@
+import { MINUTE_MS } from '@stakewalk/domain';
 import {
+  focusManager,
   onlineManager,
-  type QueryClient,
-  queryOptions,
+  skipToken,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { t } from 'i18next';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-import { showToast } from '@/components/ToastHost';
 import { useServices } from '@/context/ServicesContext';
 import { useUserId } from '@/context/SessionContext';
-import { createParticipationsQueryOptions, useParticipations } from '@/hooks/useParticipations';
-import type { AppServices } from '@/services/appServices';
+import { useParticipations } from '@/hooks/useParticipations';
 import { QUERY_KEYS } from '@/services/queryKeys';
 import { type DayTotal, readDayTotals } from '@/services/stepSync/dayTotals';
-import {
-  isSyncable,
-  type StepSyncResult,
-  syncSteps,
-  takeUnreadRefusals,
-} from '@/services/stepSync/syncSteps';
-import { describeRefusal } from '@/text/errorText';
+import { isSyncable, type StepSyncResult } from '@/services/stepSync/syncSteps';
 
-const FOREGROUND_SYNC_INTERVAL_MS = 5 * 60_000;
+import { runForegroundSync } from '../foregroundSync';
+
+const FOREGROUND_SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 const NO_TOTALS: DayTotal[] = [];
 
 /** Syncs at launch, on each return to the foreground, on reconnecting, and while the app is open. */
 export function useAutomaticStepSync(): void {
-  const { backgroundSync, clock, crashReporter } = useServices();
-  useQuery({
-    ...useStepSyncQueryOptions(),
-    refetchOnWindowFocus: 'always',
-    refetchOnReconnect: 'always',
-    refetchInterval: FOREGROUND_SYNC_INTERVAL_MS,
-    notifyOnChangeProps: [],
+  const { backgroundSync, crashReporter } = useServices();
+  const syncSteps = useSyncSteps();
+  const startSync = useEffectEvent(() => {
+    if (focusManager.isFocused()) void syncSteps();
   });
 
-  const hasStake = useParticipations().data?.some((item) => isSyncable(item, clock.now()));
+  // Each event starts a sync of its own: one that is already running has read the steps too early.
+  useEffect(() => {
+    startSync();
+    const timer = setInterval(() => startSync(), FOREGROUND_SYNC_INTERVAL_MS);
+    const unsubscribeFromFocus = focusManager.subscribe(() => startSync());
+    const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) => isOnline && startSync());
+    return () => {
+      clearInterval(timer);
+      unsubscribeFromFocus();
+      unsubscribeFromNetwork();
+    };
+  }, []);
+
+  const hasStake = useParticipations().data?.some(isSyncable);
   useEffect(() => {
     if (hasStake === undefined) return;
     backgroundSync.setEnabled(hasStake).catch((error) => crashReporter.reportError(error));
   }, [backgroundSync, crashReporter, hasStake]);
 }
 
-/** Returns a function that refreshes the user's challenges and then syncs their steps. */
-export function useSyncSteps(): () => Promise<StepSyncResult> {
+/** Returns a function that runs `runForegroundSync` for the signed-in user. */
+export function useSyncSteps(): () => Promise<StepSyncResult | null> {
   const services = useServices();
   const userId = useUserId();
   const queryClient = useQueryClient();
-  return () => runStepSync(services, queryClient, userId);
+  return () => runForegroundSync(services, queryClient, userId);
 }
 
 /** The phone's own readings of the days of the user's challenges. */
@@ -61,40 +65,12 @@ export function useDayTotals(): DayTotal[] {
     queryFn: () => readDayTotals(storage, userId),
     networkMode: 'always',
     staleTime: Infinity,
+    refetchOnWindowFocus: false,
   });
   return data ?? NO_TOTALS;
 }
 
-function useStepSyncQueryOptions() {
-  return queryOptions({
-    queryKey: QUERY_KEYS.stepSync,
-    queryFn: useSyncSteps(),
-    networkMode: 'always',
-    retry: false,
-  });
-}
-
-async function runStepSync(
-  services: AppServices,
-  queryClient: QueryClient,
-  userId: string,
-): Promise<StepSyncResult> {
-  const options = createParticipationsQueryOptions(services.firebase, userId);
-  // After a failed fetch the cached challenges remain, and their totals are queued.
-  if (onlineManager.isOnline()) await queryClient.prefetchQuery({ ...options, staleTime: 0 });
-  const participations = queryClient.getQueryData(options.queryKey) ?? [];
-
-  const isOnline = onlineManager.isOnline();
-  const result = await syncSteps(services, { userId, participations, isOnline });
-  queryClient.setQueryData(QUERY_KEYS.dayTotals, result.totals);
-  queryClient.setQueryData(QUERY_KEYS.stepAccess, result.access);
-
-  const refusedTotals = await takeUnreadRefusals(services.storage, userId);
-  const refusalCodes = new Set(refusedTotals.flatMap((total) => total.refusalCode ?? []));
-  if (refusalCodes.size > 0) {
-    const reason = [...refusalCodes].map((code) => describeRefusal({ code })).join(' ');
-    showToast('error', t('sync.refused', { count: refusedTotals.length, reason }));
-  }
-  if (result.uploadCount > 0) await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.account });
-  return result;
+/** True if the health store failed during the last sync. */
+export function useHasStepReadFailed(): boolean {
+  return useQuery({ queryKey: QUERY_KEYS.hasStepReadFailed, queryFn: skipToken }).data === true;
 }

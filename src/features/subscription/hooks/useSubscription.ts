@@ -1,4 +1,4 @@
-import type { SubscriptionStatus } from '@stakewalk/domain';
+import type { PurchaseResult, SubscriptionStatus } from '@stakewalk/domain';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 
@@ -45,7 +45,11 @@ export function useSubscriptionActions() {
   const refreshSubscription = () => callFunction(firebase, 'refreshSubscription', {});
 
   const purchase = useServerMutation(async () => {
-    const result = await subscriptions.purchase();
+    // An earlier attempt can have been charged and then failed to reach the server.
+    const isPaid = (await subscriptions.getStatus()) === 'active';
+    const result: PurchaseResult = isPaid
+      ? { status: 'purchased' }
+      : await subscriptions.purchase();
     if (result.status === 'purchased') await refreshSubscription();
     return result;
   });
