@@ -22,7 +22,7 @@ interface DevContext {
   getUserId: () => string;
 }
 
-const handlers: {
+export const devHandlers: {
   [Name in DevCallableName]: (
     context: DevContext,
     request: DevRequest<Name>,
@@ -79,7 +79,7 @@ const handlers: {
 };
 
 export function createDevCallables(app: App) {
-  const names = Object.keys(handlers) as DevCallableName[];
+  const names = Object.keys(devHandlers) as DevCallableName[];
   return Object.fromEntries(names.map((name) => [name, createDevCallable(app, name)]));
 }
 
@@ -90,6 +90,6 @@ function createDevCallable<Name extends DevCallableName>(app: App, name: Name) {
       if (!auth) throw new HttpsError('unauthenticated', `${name} needs a signed-in user`);
       return auth.uid;
     };
-    return handlers[name]({ app, services: await loadDevServices(app), getUserId }, data);
+    return devHandlers[name]({ app, services: await loadDevServices(app), getUserId }, data);
   });
 }

@@ -103,6 +103,13 @@ export function describePaymentService(name: string, sandbox: PaymentSandbox): v
       expect(await payments.findTransfer(refund.idempotencyKey)).toEqual(result);
     });
 
+    it('fails for more than the captured amount', async () => {
+      const { refund, entryId } = await openPayment();
+      await sandbox.pay(entryId);
+      const result = await payments.refundPayment({ ...refund, amountCents: amountCents + 1 });
+      expect(result.status).toBe('failed');
+    });
+
     it('fails for a payment that was not captured', async () => {
       const { refund } = await openPayment();
       expect(await payments.refundPayment(refund)).toMatchObject({ status: 'failed' });

@@ -95,6 +95,12 @@ it('refunds an excluded entry and settles without it', async () => {
   expect(await readParticipantCount(services, challenge.id)).toBe(1);
 });
 
+it('refuses uploads to a refunded entry', async () => {
+  const { challenge, loser } = await createScoringPair();
+  await editEntry(loser, challenge, { outcome: 'excluded', nextActionAt: 0 });
+  await expectRefusal(upload(loser, challenge, GOAL_STEPS), 'uploads_closed');
+});
+
 it('does not also pay out a stake that is refunded while settlement runs', async () => {
   const { challenge, winner, loser } = await createScoringPair();
   await activateAccounts(winner);

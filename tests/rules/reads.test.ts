@@ -146,6 +146,34 @@ describe('the entries of a user', () => {
   });
 });
 
+describe('a list filtered by the id of a user', () => {
+  it.each(['challenges/public/entries', 'challenges/invite/entries'])(
+    'of %s is open to that user alone',
+    async (path) => {
+      expect(await listAllowedToQuery(path, where('userId', '==', 'participant'))).toEqual([
+        'participant',
+      ]);
+    },
+  );
+
+  it.each(['challenges/invite/invitees', 'operatorFlags', 'accountEmails'])(
+    'of %s is open to nobody',
+    async (path) => {
+      expect(await listAllowedToQuery(path, where('userId', '==', 'participant'))).toEqual([]);
+    },
+  );
+
+  it.each(['participants', 'invitees'])(
+    'of the collection group %s is open to nobody',
+    async (id) => {
+      const roles = await listAllowedRoles((firestore, userId) =>
+        getDocsFromServer(query(collectionGroup(firestore, id), where('userId', '==', userId))),
+      );
+      expect(roles).toEqual([]);
+    },
+  );
+});
+
 describe('participants', () => {
   const path = 'challenges/public/participants';
 

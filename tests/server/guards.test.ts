@@ -11,6 +11,7 @@ import {
   buildChallengeRequest,
   createGroup,
   createScoringPair,
+  createSubscriber,
   createUnpaidChallenge,
   createUser,
   upload,
@@ -84,6 +85,15 @@ it.each([
   expect(await dumpDatabase()).toEqual(before);
 });
 
+it.each(['confirmStake', 'discardEntry', 'submitDayResult', 'confirmResults'] as const)(
+  '%s cannot name the entry of another participant',
+  async (name) => {
+    const { challenge, winner, loser } = await createScoringPair();
+    const request = { ...buildRequest(name, challenge.id), userId: winner.id };
+    await expectRefusal(callAs(loser, name, request), 'invalid_input');
+  },
+);
+
 describe('malformed input', () => {
   /** No field of any request accepts these values. */
   const invalidValue = fc.oneof(
@@ -114,6 +124,41 @@ describe('malformed input', () => {
       { seed: 20270301, numRuns: 200 },
     );
     expect(await dumpDatabase()).toEqual(before);
+  });
+
+  it.each<[CallableName, string, number, number]>([
+    ['updateProfile', 'usualSteps', 0, 100_000],
+    ['createChallenge', 'buyInCents', 500, 50_000],
+    ['createChallenge', 'goalSteps', 5_000, 12_000],
+    ['createChallenge', 'lengthDays', 1, 14],
+  ])('%s refuses a %s outside %i to %i', async (name, fieldName, min, max) => {
+    const user = await createUser();
+    const before = await dumpDatabase();
+    const value = fc.oneof(fc.integer({ max: min - 1 }), fc.integer({ min: max + 1 }));
+    await fc.assert(
+      fc.asyncProperty(value, (number) =>
+        expectRefusal(
+          callAs(user, name, { ...buildRequest(name), [fieldName]: number }),
+          'invalid_input',
+        ),
+      ),
+      { seed: 20270301, examples: [[min - 1], [max + 1]] },
+    );
+    expect(await dumpDatabase()).toEqual(before);
+  });
+
+  it.each([
+    { buyInCents: 2_050 },
+    { lengthDays: 2 },
+    { visibility: 'private' },
+    { type: 'solo', buyInCents: 99 },
+    { type: 'solo', buyInCents: 100_001 },
+    { type: 'solo', goalSteps: 999 },
+    { type: 'solo', goalSteps: 50_001 },
+    { type: 'solo', visibility: 'public' },
+  ])('createChallenge refuses the terms %j', async (terms) => {
+    const call = callAs(await createSubscriber(), 'createChallenge', buildChallengeRequest(terms));
+    await expectRefusal(call, 'invalid_input');
   });
 
   it('answers any start date and zone with a typed result', async () => {

@@ -87,6 +87,11 @@ describe('joinChallenge', () => {
     await expectRefusal(join(user, challenge), 'challenge_full');
   });
 
+  it('refuses the 31st unsettled entry of a user', async () => {
+    for (let count = 0; count < 30; count++) await createUnpaidChallenge(user);
+    await expectRefusal(join(user, challenge), 'too_many_entries');
+  });
+
   it('replaces an entry whose payment the provider has expired', async () => {
     const { entryId } = await join(user, challenge);
     await services.payments.cancelPayment((await readEntry(user, challenge)).paymentRef ?? '');

@@ -146,6 +146,20 @@ describe('the scheduler', () => {
     expect(counts.sort()).toEqual([0, 1]);
   });
 
+  it('processes more than one page of 500 items in a run', async () => {
+    const batch = services.firestore.batch();
+    for (let index = 0; index < 501; index++) {
+      const id = `challenge-${index}`;
+      batch.create(services.firestore.doc(`challenges/${id}`), {
+        id,
+        state: 'settled',
+        nextActionAt: 0,
+      });
+    }
+    await batch.commit();
+    expect(await processChallenges(services)).toBe(501);
+  });
+
   it('has nothing due once the money has moved', async () => {
     const { challenge, winner } = await createScoringPair();
     await activateAccounts(winner);

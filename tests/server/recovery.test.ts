@@ -122,23 +122,39 @@ describe('refunding', () => {
     },
   );
 
-  // The transactions are: cancel, give the outcome, finish the challenge, record the refund.
-  it.each([1, 2, 3])('finishes a cancellation that died after %i transactions', async (count) => {
+  it('enters the ledger only when the provider finishes processing the refund', async () => {
     const { challenge, host } = await createGroup(1);
-    const crash = crashAfterTransactions(count);
-    const call = callAs(host, 'cancelChallenge', { challengeId: challenge.id });
-    await expect(call).rejects.toThrow('Injected crash');
-    crash.restore();
-    await advanceBy(0);
-    expect(await listReceivedCents(host)).toEqual([BUY_IN_CENTS]);
-    expect(await readLedger(host)).toEqual({ stake: BUY_IN_CENTS, refund: BUY_IN_CENTS });
+    setFaults({ refundPayment: 'processing' });
+    await callAs(host, 'cancelChallenge', { challengeId: challenge.id });
+    await advanceBy(HOUR_MS);
+    expect((await readLedger(host)).refund).toBeUndefined();
+    const { id } = await readEntry(host, challenge);
+    await services.payments.completeTransfer(`refund:${id}:0`, 'succeed');
+    await advanceBy(HOUR_MS);
+    expect((await readLedger(host)).refund).toBe(BUY_IN_CENTS);
   });
+
+  // The transactions are: cancel, give the outcome, finish the challenge, check for a hold, and
+  // record the refund.
+  it.each([1, 2, 3, 4])(
+    'finishes a cancellation that died after %i transactions',
+    async (count) => {
+      const { challenge, host } = await createGroup(1);
+      const crash = crashAfterTransactions(count);
+      const call = callAs(host, 'cancelChallenge', { challengeId: challenge.id });
+      await expect(call).rejects.toThrow('Injected crash');
+      crash.restore();
+      await advanceBy(0);
+      expect(await listReceivedCents(host)).toEqual([BUY_IN_CENTS]);
+      expect(await readLedger(host)).toEqual({ stake: BUY_IN_CENTS, refund: BUY_IN_CENTS });
+    },
+  );
 });
 
 describe('settling', () => {
   // The transactions are: close joining, start, end, close uploads, apply the chunk, finish the
   // challenge, record the payout.
-  it.each([0, 1, 2, 3, 4, 5, 6])('pays once after a crash at transaction %i', async (count) => {
+  it.each([0, 1, 2, 3, 4, 5, 6, 7])('pays once after a crash at transaction %i', async (count) => {
     const { challenge, host } = await createPair();
     await activateAccounts(host);
     setTime(challenge.startMs);
