@@ -8,7 +8,9 @@ const PROVIDER_NAME = 'Test payments';
 export function createFakePayments(context: FakeContext): ClientPaymentService {
   const { store, sheetStore } = context;
   return {
-    isAvailable: true,
+    get isAvailable() {
+      return store.getState().areProvidersAvailable;
+    },
 
     async createStakeSession(entryId) {
       const payment = await callProvider(context, 'devGetPayment', { entryId });

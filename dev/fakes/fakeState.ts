@@ -16,6 +16,8 @@ export interface FakeState {
   stepHistoryUserId: string | null;
   /** On a phone, selects the fake in place of the real health store. */
   isFakeHealthStoreSelected: boolean;
+  /** False imitates a release that has no payment or billing vendor. */
+  areProvidersAvailable: boolean;
   paymentOutcome: PaymentOutcome['kind'];
   declineMessage: string;
   purchaseOutcome: 'succeed' | 'decline' | 'timeout';
@@ -37,6 +39,7 @@ export function createFakeStore(initialState: Partial<FakeState> = {}): FakeStor
     stepSamples: [],
     stepHistoryUserId: null,
     isFakeHealthStoreSelected: false,
+    areProvidersAvailable: true,
     paymentOutcome: 'succeed',
     declineMessage: 'Your card was declined.',
     purchaseOutcome: 'succeed',

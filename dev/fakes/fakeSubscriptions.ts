@@ -18,7 +18,9 @@ export function createFakeSubscriptions(context: FakeContext): ClientSubscriptio
   const { store, sheetStore } = context;
   const getStatus = async () => (await callProvider(context, 'devGetSubscription', {})).status;
   return {
-    isAvailable: true,
+    get isAvailable() {
+      return store.getState().areProvidersAvailable;
+    },
     getStatus,
     // The fake store's purchases belong to the account, so restoring one is reading it.
     restore: getStatus,

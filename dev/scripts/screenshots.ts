@@ -10,6 +10,7 @@ import { launchChromium, PreviewDevice } from '../screenshots/PreviewDevice';
 import { getSceneMs, type Scene } from '../screenshots/scene';
 import * as edgeCaseScenes from '../screenshots/scenes/edgeCases';
 import * as firstRunScenes from '../screenshots/scenes/firstRun';
+import * as outsideAppScenes from '../screenshots/scenes/outsideApp';
 import * as payingScenes from '../screenshots/scenes/paying';
 import * as resultScenes from '../screenshots/scenes/results';
 import * as runningScenes from '../screenshots/scenes/running';
@@ -23,6 +24,7 @@ const SCENES: Record<string, Scene> = {
   ...payingScenes,
   ...resultScenes,
   ...edgeCaseScenes,
+  ...outsideAppScenes,
 };
 
 // Each argument selects the scenes whose name contains it. Without arguments, all scenes run.

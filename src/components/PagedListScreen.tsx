@@ -66,7 +66,7 @@ export function PagedListScreen<Item>(props: PagedListScreenProps<Item>) {
         ListHeaderComponent={listHeader ? <View style={styles.spaced}>{listHeader}</View> : null}
         ListEmptyComponent={
           query.data && !hasNextPage ? (
-            emptyView
+            <View style={!listHeader && styles.empty}>{emptyView}</View>
           ) : (
             <QueryFallback
               query={query}
@@ -94,5 +94,6 @@ export function PagedListScreen<Item>(props: PagedListScreenProps<Item>) {
 
 const styles = StyleSheet.create({
   spaced: { paddingBottom: GAP, gap: GAP },
+  empty: { paddingTop: 2 * GUTTER },
   footer: { paddingTop: GAP },
 });

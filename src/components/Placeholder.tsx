@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,7 +8,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { DARK_COLORS } from '@/theme/colors';
 import { GAP, RADII } from '@/theme/metrics';
 import { useThemeColors } from '@/theme/useThemeColors';
 
@@ -21,37 +20,24 @@ const PULSE_MS = 800;
 
 export type PlaceholderShape = 'hero' | 'card' | 'rows';
 
-/** Stands for content that is loading, with one block for each element of `shapes`. */
+/** Stands for content that is loading, with one card for each element of `shapes`. */
 export function Placeholder({ shapes }: { shapes: PlaceholderShape[] }) {
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.6, { duration: PULSE_MS }), -1, true));
-  }, [opacity]);
-
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.stack, pulseStyle]}
-    >
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.stack}>
       {shapes.map((shape, index) => (
-        <PlaceholderBlock key={index} shape={shape} />
+        <PlaceholderCard key={index} shape={shape} />
       ))}
-    </Animated.View>
+    </View>
   );
 }
 
-function PlaceholderBlock({ shape }: { shape: PlaceholderShape }) {
-  const fill = { backgroundColor: useThemeColors().track };
+function PlaceholderCard({ shape }: { shape: PlaceholderShape }) {
   const row = (
     <Row style={shape === 'rows' && styles.groupedRow}>
-      <View style={[styles.tile, fill]} />
+      <PulsingBar width={42} height={42} />
       <View style={styles.lines}>
-        <View style={[styles.line, fill, { width: '65%' }]} />
-        <View style={[styles.line, fill, { width: '40%' }]} />
+        <PulsingBar width="65%" />
+        <PulsingBar width="40%" />
       </View>
     </Row>
   );
@@ -59,17 +45,17 @@ function PlaceholderBlock({ shape }: { shape: PlaceholderShape }) {
     case 'hero':
       return (
         <HeroCard>
-          <View style={[styles.heroLine, { width: '35%', height: 22 }]} />
-          <View style={[styles.heroLine, { width: '75%', height: 34 }]} />
-          <View style={[styles.heroLine, { width: '50%', height: 14 }]} />
-          <View style={[styles.heroLine, { height: 44 }]} />
+          <PulsingBar width="35%" height={22} />
+          <PulsingBar width="75%" height={34} />
+          <PulsingBar width="50%" />
+          <PulsingBar height={44} />
         </HeroCard>
       );
     case 'card':
       return (
         <Card>
           {row}
-          <View style={[styles.line, fill]} />
+          <PulsingBar />
         </Card>
       );
     case 'rows':
@@ -83,11 +69,21 @@ function PlaceholderBlock({ shape }: { shape: PlaceholderShape }) {
   }
 }
 
+function PulsingBar({ width, height = 11 }: { width?: DimensionValue; height?: number }) {
+  const backgroundColor = useThemeColors().track;
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_MS }), -1, true));
+  }, [opacity]);
+
+  return <Animated.View style={[styles.bar, { width, height, backgroundColor }, pulseStyle]} />;
+}
+
 const styles = StyleSheet.create({
   stack: { gap: GAP },
   groupedRow: { paddingVertical: 11 },
-  tile: { width: 42, height: 42, borderRadius: RADII.tile },
   lines: { flex: 1, gap: 10 },
-  line: { height: 11, borderRadius: RADII.pill },
-  heroLine: { borderRadius: RADII.tile, backgroundColor: DARK_COLORS.track },
+  bar: { borderRadius: RADII.tile },
 });

@@ -17,7 +17,7 @@ export function QueryFallback({ query, shapes, isCompact }: QueryFallbackProps) 
     return (
       <StatusView
         icon="cloud-offline-outline"
-        tone="warning"
+        tone="neutral"
         title={t('common.offlineTitle')}
         message={t('common.offlineMessage')}
         isCompact={isCompact}

@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { t } from 'i18next';
 import { type ComponentProps, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
@@ -30,6 +30,7 @@ export interface SheetProps {
 /** A bottom sheet as tall as its content. It opens when it is mounted. */
 export function Sheet({ title, message, onClose, isLocked = false, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const modalRef = useRef<BottomSheetModal>(null);
 
   const requestClose = () => {
@@ -55,7 +56,7 @@ export function Sheet({ title, message, onClose, isLocked = false, children }: S
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={onClose}
-      topInset={insets.top + GAP}
+      maxDynamicContentSize={windowHeight - insets.top - GAP}
     >
       <BottomSheetScrollView>
         <View

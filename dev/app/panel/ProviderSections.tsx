@@ -17,6 +17,15 @@ export function PaymentsSection({ panel }: { panel: PanelState }) {
   return (
     <PanelSection title="Payments">
       <PanelChoice
+        label="Providers"
+        options={[
+          [true, 'Connected'],
+          [false, 'Unavailable'],
+        ]}
+        value={fakeState.areProvidersAvailable}
+        onChange={(areProvidersAvailable) => setState({ areProvidersAvailable })}
+      />
+      <PanelChoice
         label="Stake payments"
         options={[SUCCEED_OPTION, DECLINE_OPTION, ...TIMEOUT_OPTIONS]}
         value={fakeState.paymentOutcome}

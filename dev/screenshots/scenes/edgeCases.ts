@@ -1,7 +1,3 @@
-import { createInviteLink } from '@stakewalk/domain';
-
-import { getUserStorageKey } from '@/services/userStorage';
-
 import {
   advanceClockTo,
   createUser,
@@ -10,7 +6,7 @@ import {
   setSubscriptionStatus,
   uploadSteps,
 } from '../../scenario';
-import { DEV_INVITE_BASE_URL, DEV_PORTS } from '../../shared/devApi';
+import { DEV_PORTS } from '../../shared/devApi';
 import { createGroup, createOthers, getSceneMs, type Scene, signInWithSteps } from '../scene';
 
 const FIRESTORE_URL = new RegExp(`:${DEV_PORTS.firestore}/`);
@@ -87,26 +83,20 @@ export const captureFailures: Scene = async ({ device, capture }) => {
   await device.press('Browse', 'tab');
   await capture('browse-error', 'This didn’t load');
 
-  const cacheKey = getUserStorageKey(maya.id, 'queryCache');
-  await page.addInitScript((key) => {
-    const cache = localStorage.getItem(key);
-    if (cache) localStorage.setItem(key, cache.replaceAll('"challenge":', '"missing":'));
-  }, cacheKey);
-  await device.launch();
-  await capture('crash', 'Something went wrong');
   await page.unroute(FIRESTORE_URL);
+  await device.setState({ areProvidersAvailable: false });
+  await device.launch();
+  await device.press('Start a challenge');
+  await device.press(/Host a challenge/);
+  await capture('payments-unavailable', 'Not available yet');
+  await device.press('Close');
+
+  // Without a number formatter, the next screen that shows an amount throws while it renders.
+  await page.evaluate(() => Reflect.deleteProperty(Intl.NumberFormat.prototype, 'format'));
+  await device.press('Wallet', 'tab');
+  await capture('crash', 'Something went wrong');
   await page.route(FIRESTORE_URL, () => undefined);
   await device.press('Restart');
   await page.getByRole('progressbar').waitFor();
-  await capture('home-loading', /^$/);
-};
-
-export const captureInviteLink: Scene = async ({ device, capture }) => {
-  const { inviteCode } = await createGroup(await createOthers(3), { visibility: 'invite' });
-  await device.launch(`/invite/${inviteCode}`);
-  await capture('welcome-invited', 'You’re invited');
-  await device.page.goto(createInviteLink(DEV_INVITE_BASE_URL, inviteCode));
-  await capture('invite-page', 'Open in Stakewalk');
-  await device.page.goto(createInviteLink(DEV_INVITE_BASE_URL, 'K7QM4XTP'));
-  await capture('invite-page-unknown', 'Stakewalk');
+  await capture('launch-loading', /^$/);
 };

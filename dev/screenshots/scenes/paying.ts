@@ -76,6 +76,14 @@ export const captureSolo: Scene = async ({ device, capture, captureEnd }) => {
   await device.press('Delete my account');
   await capture('deletion-sheet', 'This can’t be undone');
 
+  await device.callControl('setSubscriptionStatus', 'canceled');
+  await device.launch();
+  await device.press('Settings', 'tab');
+  await device.press(/Stakewalk Solo.*Ended/);
+  await device.press('Subscribe');
+  await device.press('Confirm purchase');
+  await capture('subscribed', 'You’re subscribed');
+
   await device.callControl('setSubscriptionStatus', 'past_due');
   await device.launch();
   await device.press('Start a challenge');

@@ -96,7 +96,9 @@ export const captureRunningChallenges: Scene = async ({ device, capture, capture
   await capture('home-phone-behind', 'This phone has fewer steps');
   await device.callControl('setTodaySteps', 10_480);
   await device.waitForText('10,480 of 10,000 today');
-  await device.setState({ stepAccess: 'denied' });
+  await device.setState({ isStepReadFailing: true });
+  await capture('home-read-failed', 'We couldn’t read your latest steps');
+  await device.setState({ isStepReadFailing: false, stepAccess: 'denied' });
   await capture('home-access-revoked', 'Your steps aren’t being counted');
   await device.setState({ stepAccess: 'granted' });
 

@@ -95,9 +95,9 @@ function CheckoutTerms({ view: { challenge, entry, participantCount } }: { view:
         overline={t('checkout.overline')}
         amountCents={buyInCents}
         caption={joinPhrases(
-          type !== 'race' && t(`challenge.types.${type}`),
           getChallengeTitle(challenge),
           formatDateSpan(challenge),
+          type !== 'race' && t(`challenge.types.${type}`),
         )}
       />
       <StepAccessWarning hasStake={false} />

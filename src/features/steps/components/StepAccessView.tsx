@@ -19,9 +19,9 @@ type AnsweredAccess = Exclude<StepAccess, 'not_requested'>;
 
 const APPEARANCES: Record<AnsweredAccess, { icon: IconName; tone: Tone; hasSettings: boolean }> = {
   granted: { icon: 'checkmark', tone: 'success', hasSettings: true },
-  granted_no_steps: { icon: 'footsteps', tone: 'warning', hasSettings: true },
-  denied: { icon: 'heart-dislike', tone: 'warning', hasSettings: true },
-  no_steps_visible: { icon: 'eye-off', tone: 'warning', hasSettings: true },
+  granted_no_steps: { icon: 'footsteps', tone: 'accent', hasSettings: true },
+  denied: { icon: 'heart-dislike', tone: 'accent', hasSettings: true },
+  no_steps_visible: { icon: 'eye-off', tone: 'accent', hasSettings: true },
   update_required: { icon: 'download', tone: 'pending', hasSettings: true },
   unsupported: { icon: 'phone-portrait', tone: 'neutral', hasSettings: false },
   locked: { icon: 'lock-closed', tone: 'pending', hasSettings: false },
