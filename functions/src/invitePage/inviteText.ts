@@ -16,7 +16,7 @@ export type InviteState = ChallengeInviteState | 'invite_unknown' | 'invite_rate
 export const MESSAGES_BY_STATE: Record<InviteState, { heading: string; body: string }> = {
   open: {
     heading: 'You’re invited',
-    body: 'Put money on your steps. Then walk to win it back.',
+    body: 'A friend wants to walk with you. These are the terms.',
   },
   challenge_not_open: {
     heading: 'Not open yet',
