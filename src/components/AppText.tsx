@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
@@ -6,7 +7,9 @@ import { useThemeColors } from '@/theme/useThemeColors';
 
 /** Display sizes are large already, so they grow less than the system's text setting asks. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { amount: 1.15, title: 1.4 };
-const DEFAULT_MAX_FONT_SCALE = 2;
+
+/** Lowered in areas that cannot scroll, such as a screen's footer. */
+export const MaxFontScaleContext = createContext(2);
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,9 +21,10 @@ interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', tone, isCentered, style, ...props }: AppTextProps) {
   const colors = useThemeColors();
   const color = tone ? colors.tones[tone].foreground : colors.text;
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? maxFontScale}
       style={[TEXT_STYLES[variant], { color }, isCentered && { textAlign: 'center' }, style]}
       {...props}
     />

@@ -9,10 +9,12 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { GAP, GUTTER } from '@/theme/metrics';
 import { useThemeColors } from '@/theme/useThemeColors';
 
+import { MaxFontScaleContext } from './AppText';
 import { ScreenFrame } from './ScreenFrame';
 
 /** Keeps the hint or error below a focused input visible too. */
 const INPUT_MESSAGE_HEIGHT = 80;
+const FOOTER_MAX_FONT_SCALE = 1.4;
 
 interface ScrollScreenProps {
   header?: ReactNode;
@@ -55,7 +57,7 @@ export function ScrollScreen({ header, footer, onRefresh, children }: ScrollScre
             ]}
           >
             <LinearGradient colors={[`${colors.page}00`, colors.page]} style={styles.fade} />
-            {footer}
+            <MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </View>
         </KeyboardStickyView>
       )}

@@ -16,7 +16,7 @@ export function CreateFooter({ summary, amountCents, creation, onSubmit }: Creat
   return (
     <>
       <ErrorBanner error={creation.error} />
-      <AppText variant="caption" tone="neutral" isCentered maxFontSizeMultiplier={1.4}>
+      <AppText variant="caption" tone="neutral" isCentered>
         {summary}
       </AppText>
       <PayButton

@@ -18,13 +18,13 @@ export function LegalLinks() {
   ];
   return (
     <View style={styles.container}>
-      <AppText variant="caption" tone="neutral" isCentered maxFontSizeMultiplier={1.4}>
+      <AppText variant="caption" tone="neutral" isCentered>
         {t('signIn.terms')}
       </AppText>
       <Row gap={14} style={styles.links}>
         {links.map(({ label, onPress }) => (
           <TapTarget key={label} role="link" onPress={onPress} style={styles.link}>
-            <AppText variant="badge" tone="accent" maxFontSizeMultiplier={1.4}>
+            <AppText variant="badge" tone="accent">
               {label}
             </AppText>
           </TapTarget>
