@@ -8,7 +8,8 @@ import type { AppServices } from './appServices';
 import { playErrorHaptic } from './haptics';
 import { PAGE_SIZE } from './paging';
 import { QUERY_KEYS } from './queryKeys';
-import { getUserStorageKey } from './userStorage';
+import { storedCacheSchema } from './storedCache';
+import { getUserStorageKey, readStoredJson } from './userStorage';
 
 const STALE_TIME_MS = 30_000;
 /** Android's storage cannot read an item over 2 MB, so a long Browse list is not stored. */
@@ -39,8 +40,9 @@ export function createPersistOptions(
   { storage, firebase }: AppServices,
   userId: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
+  const cacheKey = getUserStorageKey(userId, 'queryCache');
   const persister = createAsyncStoragePersister({
-    key: getUserStorageKey(userId, 'queryCache'),
+    key: cacheKey,
     throttleTime: 100,
     storage: {
       getItem: (key) => storage.getItem(key),
@@ -51,7 +53,13 @@ export function createPersistOptions(
       },
     },
   });
-  return { persister, maxAge: Infinity, dehydrateOptions: { shouldDehydrateQuery: isPersisted } };
+  const restoreClient = async () =>
+    (await readStoredJson(storage, cacheKey, storedCacheSchema)) ?? undefined;
+  return {
+    persister: { ...persister, restoreClient },
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: isPersisted },
+  };
 }
 
 function isPersisted(query: Query): boolean {
