@@ -34,6 +34,8 @@ function createPhoneProject(platform, preset, otherPlatform) {
     testEnvironment: '<rootDir>/tests/support/jest/phoneEnvironment.js',
     testMatch: matchTests(['src', 'tests/acceptance', 'tests/app']),
     testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.`],
+    // React reads these for every element, and a global lookup in Jest's sandbox is slow.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     resolver: 'react-native-worklets/jest/resolver.js',
     // The React Native builds of the Firebase SDK are ES modules, some with the extension .mjs.
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

@@ -1,4 +1,4 @@
-import { createInviteLink, getEndMs } from '@stakewalk/domain';
+import { createInviteLink } from '@stakewalk/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
@@ -7,12 +7,12 @@ import {
   advanceClockTo,
   allowSteps,
   callAs,
+  createGroup,
   createUser,
   Device,
   enterText,
   findButton,
   hostChallenge,
-  joinAndPay,
   launchSignedIn,
   listChallenges,
   listEntries,
@@ -25,26 +25,9 @@ import {
   readEntry,
   readUser,
   setPayoutStatus,
+  settleGroup,
   signInWithCode,
-  uploadSteps,
 } from '../support/app';
-
-/** The first name hosts. Everybody has paid. */
-async function createGroup(names, options = {}) {
-  const users = await Promise.all(names.map((name) => createUser(name)));
-  const challenge = await hostChallenge(users[0], options);
-  for (const guest of users.slice(1)) await joinAndPay(guest, challenge);
-  return { users, challenge };
-}
-
-/** Uploads `dailySteps[n]` for user `n` after the last day, then passes the cutoff. */
-async function settleGroup({ users, challenge }, dailySteps) {
-  await advanceClockTo(getEndMs(challenge));
-  for (const [index, steps] of dailySteps.entries()) {
-    await uploadSteps(users[index], challenge, steps);
-  }
-  await advanceClockTo(challenge.cutoffMs);
-}
 
 async function getLedgerAmounts(challenge, kind) {
   const events = (await listLedgerEvents(challenge)).filter((event) => event.kind === kind);

@@ -1,10 +1,20 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import type { FakeState } from '../../../dev/fakes/fakeState';
 import { fetchSignInCode, type ScenarioUser } from '../../../dev/scenario';
+import { assertControlsAccessible } from './accessibility';
 import { Device } from './device';
 
 type Name = string | RegExp;
+
+const POLLING = { interval: 20 };
 
 /** Starts the app on a phone on which `user` has signed in and allowed steps. Waits for the tabs. */
 export async function launchSignedIn(
@@ -18,13 +28,46 @@ export async function launchSignedIn(
   return device;
 }
 
+/** Waits until at least one accessible element has each of `texts`. */
+export async function expectText(...texts: Name[]): Promise<void> {
+  for (const text of texts) await screen.findAllByText(text, {}, POLLING);
+}
+
+/** Waits until no accessible element has `text`. */
+export async function expectNoText(text: Name): Promise<void> {
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), POLLING);
+}
+
+export function pullToRefresh(): void {
+  const scrollView = screen.root.findAll(
+    (node) =>
+      typeof node.type === 'string' &&
+      node.props.refreshControl &&
+      !isHiddenFromAccessibility(node),
+  )[0];
+  if (!scrollView) throw new Error('The screen has no refresh control');
+  act(() => scrollView.props.refreshControl.props.onRefresh());
+}
+
+export async function openStartOption(name: string): Promise<void> {
+  await pressButton('Start a challenge');
+  await pressButton(name);
+}
+
+export async function openSetting(name: Name): Promise<void> {
+  await openTab('Settings');
+  await pressButton(name);
+}
+
 export function findButton(name: Name) {
   return screen.findByRole('button', { name });
 }
 
-/** Waits until the control exists and is enabled. */
+/** Waits until the control exists and is enabled. `userEvent.press` would add 130 ms. */
 export async function pressControl(role: string, name: Name): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  // One step, so that the control cannot be replaced between the query and the press.
+  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })), POLLING);
+  assertControlsAccessible();
 }
 
 export function pressButton(name: Name): Promise<void> {

@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { getInitialURL } from 'expo-linking';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence, signInWithCustomToken } from 'firebase/auth';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { AppState, type AppStateStatus, DeviceEventEmitter, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { App } from '@/App';
@@ -13,13 +13,14 @@ import { waitForSyncs } from '@/services/stepSync/syncSteps';
 import { ProviderSheet } from '../../../dev/app/ProviderSheet';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createDevControls, type DevControls } from '../../../dev/fakes/devControls';
-import { installOfflineFetch } from '../../../dev/fakes/fakeConnectivity';
 import { createFakeStore, type FakeState } from '../../../dev/fakes/fakeState';
 import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
 import { createSheetStore } from '../../../dev/fakes/sheetStore';
 import type { ScenarioUser } from '../../../dev/scenario';
 import { DEV_HOST } from '../../../dev/shared/devApi';
+import { directFetch } from '../../../dev/shared/directFetch';
 import { createEmulatorClient } from '../../../dev/shared/emulatorClient';
+import { Network } from './network';
 
 interface LaunchOptions {
   /** The link that starts the app. */
@@ -34,11 +35,20 @@ interface RunningApp {
   unmount: () => void;
 }
 
+const APP_STATE_EVENT = 'testAppStateChange';
+
 const devices = new Set<Device>();
+
+jest
+  .mocked(AppState.addEventListener)
+  .mockImplementation((type, listener) =>
+    DeviceEventEmitter.addListener(type === 'change' ? APP_STATE_EVENT : type, listener),
+  );
 
 /** A phone. Its storage and the state of its fakes outlive the app. One app runs at a time. */
 export class Device {
   readonly store;
+  readonly network = new Network();
   /** What the app has passed to the crash reporter. A test fails unless it leaves this empty. */
   readonly reportedErrors: unknown[] = [];
   storageItems = new Map<string, string>();
@@ -60,6 +70,7 @@ export class Device {
 
   /** Stores a session and step consent, as if `user` had finished onboarding on this phone. */
   async storeSession(user: ScenarioUser): Promise<void> {
+    this.network.install(this.store);
     const { auth } = this.createFirebaseClient();
     await signInWithCustomToken(auth, user.customToken);
     await writeStepConsent(createMemoryStorage(this.storageItems), user.id, 'given');
@@ -69,7 +80,7 @@ export class Device {
   /** A cold start. Ends any running app first, so calling it again is a restart. */
   async launch({ url, services: overrides }: LaunchOptions = {}): Promise<void> {
     for (const device of devices) await device.quit();
-    installOfflineFetch(this.store);
+    this.network.install(this.store);
     jest.mocked(getInitialURL).mockResolvedValue(url ?? null);
 
     const context = {
@@ -100,6 +111,7 @@ export class Device {
     this.app = null;
     this.storageItems = new Map(this.storageItems);
     unmount();
+    await this.network.disconnect();
     await waitForSyncs();
     await deleteApp(services.firebase.auth.app);
   }
@@ -107,6 +119,20 @@ export class Device {
   /** While offline, the app's requests to the backend fail. The scenario helpers still work. */
   setOnline(isOnline: boolean): void {
     act(() => this.store.setState({ isOnline }));
+  }
+
+  setAppState(state: AppStateStatus): void {
+    act(() => DeviceEventEmitter.emit(APP_STATE_EVENT, state));
+  }
+
+  /** Leaves the app and returns to it. */
+  reopen(): void {
+    this.setAppState('background');
+    this.setAppState('active');
+  }
+
+  pressAndroidBack(): void {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   }
 
   /** Opens a link while the app runs. */
@@ -131,9 +157,9 @@ export async function disposeDevices(): Promise<unknown[]> {
   const reportedErrors = [];
   for (const device of devices) {
     await device.quit();
-    device.store.setState({ isOnline: true });
     reportedErrors.push(...device.reportedErrors);
   }
   devices.clear();
+  globalThis.fetch = directFetch;
   return reportedErrors;
 }

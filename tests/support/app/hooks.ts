@@ -2,13 +2,14 @@ import { format } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { setLogLevel } from 'firebase/firestore/lite';
 
-import { resetBackend, setClock } from '../../../dev/scenario';
+import { initializeBackend } from './backend';
 import { disposeDevices } from './device';
 
-const START_HOUR = 10;
-
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: Number(process.env.TMO ?? 15_000) });
+// The SDK logs each request that fails, which tests cause on purpose.
+setLogLevel('silent');
 
 let consoleMessages: string[] = [];
 let consoleSpies: jest.SpyInstance[] = [];
@@ -22,9 +23,8 @@ beforeEach(async () => {
       consoleMessages.push(format(...args));
     }),
   );
-  await Promise.all([resetBackend(), setStringAsync('')]);
-  // The date must not change in the middle of a test.
-  await setClock(new Date().setHours(START_HOUR, 0, 0, 0));
+  jest.clearAllMocks();
+  await Promise.all([initializeBackend(), setStringAsync('')]);
 });
 
 afterEach(async () => {

@@ -8,10 +8,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -33,9 +30,15 @@ jest.mock('expo-linking', () => {
   return {
     ...jest.requireActual('expo-linking'),
     getInitialURL: jest.fn(async () => null),
+    openURL: jest.fn(async () => true),
     addEventListener: (type, listener) => DeviceEventEmitter.addListener(type, listener),
   };
 });
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => undefined),
+  selectionAsync: jest.fn(async () => undefined),
+}));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
 // @react-navigation/stack reads this deprecated export on import, and only the first read warns.
