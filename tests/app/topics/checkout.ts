@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 import { notificationAsync } from 'expo-haptics';
 import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { unavailablePayments } from '@/services/production/unavailableProviders';
 
@@ -65,6 +67,28 @@ test('Detail shows the terms, the deadlines and every outcome before joining', a
   await expectText('Joining closes at the start', 'Days end at midnight', /^Sync by .*12:00 PM/);
   await expectText('You finish, 1 of 4 misses', '$26.00', /Stakewalk keeps all stakes/);
   expect(screen.queryByText(/subscri|Who’s in/i)).toBeNull();
+});
+
+test('checkout gives the deadlines of another time zone in the user’s own time', async () => {
+  const timeZone = 'Pacific/Marquesas';
+  const { startMs, cutoffMs } = await hostChallenge(await createUser('Noor'), {
+    timeZone,
+    goalSteps: 5_000,
+  });
+  const formatTime = (instantMs) => dayjs(instantMs).format('h:mm A');
+  await launchSignedIn(theo);
+  await openTab('Browse');
+  await pressButton('5,000 steps a day');
+
+  await pressButton('Join for $20');
+
+  await expectText('Stake checkout', 'That’s midnight, Marquesas time');
+  await expectText(
+    new RegExp(`${formatTime(startMs)}, your time$`),
+    /^Days end at \d+:\d+ .M for you/,
+    new RegExp(`^Sync by .*${formatTime(cutoffMs)}`),
+  );
+  expect(screen.queryAllByText(/Samsung Health/)).toHaveLength(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('Contact support on Detail names the challenge', async () => {

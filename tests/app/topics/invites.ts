@@ -1,4 +1,4 @@
-import { createAppInviteLink, formatInviteCode } from '@stakewalk/domain';
+import { createAppInviteLink, formatInviteCode, MAX_PARTICIPANT_COUNT } from '@stakewalk/domain';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
@@ -18,6 +18,7 @@ import {
   pressButton,
   setClock,
   signInWithCode,
+  writeDocument,
 } from '../../support/app';
 
 let maya, theo, challenge;
@@ -94,6 +95,12 @@ test('an unknown code is refused and stays in its field', async () => {
 
 test.each([
   ['started', () => setClock(challenge.startMs), /has already started/],
+  [
+    'full',
+    () =>
+      writeDocument(`challengeStats/${challenge.id}`, { participantCount: MAX_PARTICIPANT_COUNT }),
+    /This challenge is full/,
+  ],
   [
     'canceled',
     () => callAs(maya, 'cancelChallenge', { challengeId: challenge.id }),

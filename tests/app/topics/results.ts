@@ -73,6 +73,13 @@ const ENDINGS = [
     expectedTexts: [/Someone else walked further/, '$5.00 stake forfeited'],
   },
   {
+    name: 'race tie lost',
+    terms: { type: 'race', buyInCents: 600 },
+    dailySteps: [[], [0]],
+    card: /Not first/,
+    expectedTexts: [/A tie goes to whoever synced their last day first/],
+  },
+  {
     name: 'race split',
     terms: { type: 'race', buyInCents: 700 },
     dailySteps: [[], []],

@@ -88,6 +88,18 @@ describe('signed out', () => {
     await expectText('Welcome to Stakewalk');
   });
 
+  test('a second request within 30 seconds is refused, and the first code still works', async () => {
+    await requestCode();
+    await pressButton('Back');
+
+    await pressButton('Email me a code');
+
+    await expectText(/You’ve asked for a code recently/);
+    await pressButton('I already have a code');
+    await enterText('6-digit code', await fetchSignInCode(EMAIL));
+    await expectText('Welcome to Stakewalk');
+  });
+
   test('the fields ask for their keyboards and for autofill', async () => {
     expect((await screen.findByLabelText('Email')).props).toMatchObject({
       inputMode: 'email',

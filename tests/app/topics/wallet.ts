@@ -1,9 +1,15 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { PAGE_SIZE } from '@/services/paging';
+
 import { callDevFunction } from '../../../dev/shared/devClient';
 import {
   createGroup,
   expectNoText,
   expectText,
+  fakeClock,
   launchSignedIn,
+  listLedgerEvents,
   openSetting,
   openTab,
   prepareBackend,
@@ -11,6 +17,7 @@ import {
   readEntry,
   setPayoutStatus,
   settleGroup,
+  writeDocument,
 } from '../../support/app';
 
 let maya, theo, challenge;
@@ -85,6 +92,24 @@ test('a history row opens its challenge, and the fee has no row', async () => {
   await pressButton('Stake');
 
   await expectText('Result', '$20.00 stake forfeited');
+});
+
+test('the end of the history loads its next page', async () => {
+  const [event] = await listLedgerEvents(challenge);
+  await Promise.all(
+    Array.from({ length: PAGE_SIZE }, (_, index) => {
+      const id = `later-${index}`;
+      const fields = { id, userId: theo.id, amountCents: 500, at: fakeClock.now() };
+      return writeDocument(`ledgerEvents/${id}`, { ...event, ...fields });
+    }),
+  );
+  await openWallet(theo);
+  const [firstAmount] = await screen.findAllByText('−$5.00');
+  expect(screen.queryByText('−$20.00')).toBeNull();
+
+  fireEvent(firstAmount, 'endReached');
+
+  await expectText('−$20.00');
 });
 
 test('waiting winnings block deletion, which names the way out and offers support', async () => {

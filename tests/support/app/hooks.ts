@@ -7,7 +7,7 @@ import { setLogLevel } from 'firebase/firestore/lite';
 import { initializeBackend } from './backend';
 import { disposeDevices } from './device';
 
-configure({ asyncUtilTimeout: Number(process.env.TMO ?? 15_000) });
+configure({ asyncUtilTimeout: 15_000 });
 // The SDK logs each request that fails, which tests cause on purpose.
 setLogLevel('silent');
 

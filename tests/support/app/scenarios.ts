@@ -1,5 +1,6 @@
 import { type Challenge, createInviteLink, getEndMs } from '@stakewalk/domain';
 import { waitFor } from '@testing-library/react-native';
+import { doc, setDoc } from 'firebase/firestore/lite';
 
 import { createStepHistory, replaceTodaySteps } from '../../../dev/fakes/stepSamples';
 import {
@@ -14,6 +15,7 @@ import {
   uploadSteps,
 } from '../../../dev/scenario';
 import { DEV_INVITE_BASE_URL } from '../../../dev/shared/devApi';
+import { getOwnerClient } from '../../../dev/shared/emulatorClient';
 import type { Device } from './device';
 
 interface Group {
@@ -91,4 +93,9 @@ export async function expectCountedSteps(
 /** Waits until an item in the phone's storage contains `text`. */
 export async function expectStored(device: Device, text: string): Promise<void> {
   await waitFor(() => expect([...device.storageItems.values()].join()).toContain(text));
+}
+
+/** For a state that would take too many real calls to reach. */
+export function writeDocument(path: string, data: object): Promise<void> {
+  return setDoc(doc(getOwnerClient().firestore, path), data);
 }
