@@ -2,6 +2,8 @@ import {
   type Challenge,
   type EpochMs,
   getEndMs,
+  HOUR_MS,
+  MINUTE_MS,
   type PayoutStatus,
   type SubscriptionStatus,
 } from '@stakewalk/domain';
@@ -18,9 +20,6 @@ import { notifyAppFocus } from './createFakeServices';
 import type { FakeContext } from './fakeContext';
 import type { FakeState } from './fakeState';
 import { createStepHistory, getLocalDayRange, replaceTodaySteps } from './stepSamples';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** `end` and `cutoff` refer to the signed-in user's challenge that reaches that point first. */
 export type ClockTarget = 'hour' | 'day' | 'midnight' | 'end' | 'cutoff';

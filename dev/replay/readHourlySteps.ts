@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@stakewalk/domain';
 import { CsvError, type Info, parse } from 'csv-parse/sync';
 import { DateTime } from 'luxon';
 
@@ -5,7 +6,6 @@ import type { StepSample } from '../fakes/stepSamples';
 import { ScriptError } from '../scripts/launcher/script';
 
 const COLUMN_NAMES = ['Id', 'ActivityDay', 'ActivityHour', 'StepTotal'];
-const HOUR_MS = 3_600_000;
 const DATE_FORMATS = ['M/d/yyyy', 'yyyy-MM-dd'];
 const HOUR_FORMATS = ['H:mm:ss', 'H:mm', 'h:mm:ss a', 'h:mm a'];
 /** A spreadsheet writes a long id in scientific notation, which merges different people. */

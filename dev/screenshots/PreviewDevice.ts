@@ -72,7 +72,7 @@ export class PreviewDevice {
   ): Promise<void> {
     await this.page.evaluate(
       (call) => Reflect.apply(stakewalkDev[call.name], stakewalkDev, call.parameters) as unknown,
-      { name, parameters: parameters as unknown[] },
+      { name, parameters: parameters },
     );
   }
 }

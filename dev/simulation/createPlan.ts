@@ -1,10 +1,9 @@
-import { GOAL_TIERS } from '@stakewalk/domain';
+import { DAY_MS, GOAL_TIERS, HOUR_MS, MINUTE_MS } from '@stakewalk/domain';
 
 import { CHUNK_SIZE } from '../../functions/src/settlement/settleChallenge';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/src/shared/durations';
 import { type Calendar, findCalendar } from './model/calendar';
 import { planJoining } from './planJoining';
-import { CHUNK_SITE, planWalking } from './planWalking';
+import { CHUNK_SITE, planUploads } from './planUploads';
 import type { Random } from './random';
 import type { Plan, PlannedEvent, Terms } from './types';
 
@@ -47,7 +46,7 @@ export function createPlan(random: Random, runIndex: number): Plan {
   const unbankedUserIds = userIds.filter(() => random.drawBoolean(0.08));
   const events = [
     ...planJoining(random, scenario, isLarge),
-    ...planWalking(random, scenario, unbankedUserIds),
+    ...planUploads(random, scenario, unbankedUserIds),
     ...planScheduler(random, calendar),
   ];
   const outageEndsMs = [calendar.startMs + 22 * HOUR_MS, calendar.cutoffMs + HOUR_MS];

@@ -1,13 +1,12 @@
-import type { Clock } from '@stakewalk/domain';
+import { type Clock, MINUTE_MS } from '@stakewalk/domain';
 import { type Firestore, GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 
 import type { LogFields, Services } from '../../functions/src/services';
-import { MINUTE_MS } from '../../functions/src/shared/durations';
 import { createFakePayments } from '../functions/fakePayments';
 import { createFakeSubscriptions } from '../functions/fakeSubscriptions';
 import type { FaultOutcome, ProviderOperation } from '../functions/faults';
 import { observeTransaction } from './observeTransaction';
-import { CHUNK_SITE } from './planWalking';
+import { CHUNK_SITE } from './planUploads';
 import { drawFault, type Run, runDeferredTasks } from './run';
 
 const CRASH_PROBABILITY = 0.04;

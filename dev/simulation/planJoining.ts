@@ -1,4 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from '../../functions/src/shared/durations';
+import { HOUR_MS, MINUTE_MS } from '@stakewalk/domain';
+
 import type { Random } from './random';
 import type { FaultKind, PlannedEvent, Scenario, UserAction } from './types';
 

@@ -8,7 +8,7 @@ import { checkStates } from './model/checkStates';
 import { checkUploads } from './model/checkUploads';
 import { collectEvidence } from './model/evidence';
 import { predictResult } from './model/predictResult';
-import { playRun } from './playRun';
+import { executeRun } from './executeRun';
 import { type Backend, createRun } from './run';
 import type { FaultKind } from './types';
 
@@ -65,7 +65,7 @@ export async function simulate(
 
 async function simulateRun(backend: Backend, seed: number, runIndex: number): Promise<RunResult> {
   const run = createRun(backend, seed, runIndex);
-  await playRun(run).catch((error: unknown) => {
+  await executeRun(run).catch((error: unknown) => {
     run.unexpectedErrors.push(`The run stopped with ${String(error)}`);
   });
   const evidence = await collectEvidence(run);

@@ -44,10 +44,15 @@ export function isMoneyOwed(entry: Pick<Entry, 'transfer'>): boolean {
   return entry.transfer !== null && entry.transfer.status !== 'completed';
 }
 
+/** True if the entry takes no part in settlement, and whatever was captured is owed back. */
+export function isWithdrawn({ outcome }: Pick<Entry, 'outcome'>): boolean {
+  return outcome === 'canceled' || outcome === 'excluded';
+}
+
 /** True if the entry is scored with the others: it is staked, or settlement decided its outcome. */
 export function isCompeting(entry: Pick<Entry, 'state' | 'outcome'>): boolean {
   if (entry.outcome === null) return entry.state === 'staked';
-  return entry.outcome !== 'canceled' && entry.outcome !== 'excluded';
+  return !isWithdrawn(entry);
 }
 
 /** True from the end of the last day until the entry is final or uploads close. */

@@ -1,4 +1,4 @@
-import { type CallableName, Refusal, type RefusalCode } from '@stakewalk/domain';
+import { type CallableName, Refusal, type RefusalCode, SECOND_MS } from '@stakewalk/domain';
 import {
   type CallableOptions,
   type FunctionsErrorCode,
@@ -13,7 +13,6 @@ import { type InvitePageConfig, serveInvitePage } from './invitePage/invitePage'
 import { scheduledJobs } from './scheduledJobs';
 import type { Services } from './services';
 import { SCHEDULE_INTERVAL_MINUTES, SCHEDULE_TIMEOUT_MS } from './shared/dueWork';
-import { SECOND_MS } from './shared/durations';
 import { getIpAddress } from './shared/ipAddress';
 
 const REGION = 'us-central1';

@@ -1,4 +1,5 @@
-import { DAY_MS } from '../../functions/src/shared/durations';
+import { DAY_MS } from '@stakewalk/domain';
+
 import { listReceivedCents } from '../support/server/queries';
 import { capturePayment } from '../support/server/scenarios';
 import { services, setTime } from '../support/server/testServer';

@@ -1,9 +1,10 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
+import { DAY_MS } from '@stakewalk/domain';
+
 import { auditLedger } from '../../dev/audit/auditLedger';
 import { getChallengeRef, getLedgerEvents } from '../../functions/src/shared/documents';
-import { DAY_MS } from '../../functions/src/shared/durations';
 import { getOperatorFlags } from '../../functions/src/shared/operatorFlags';
 import { getFixtureMember, loadFormatFixture } from '../support/server/formatFixture';
 import { dumpDatabase, editEntry } from '../support/server/queries';

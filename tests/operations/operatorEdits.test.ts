@@ -1,3 +1,5 @@
+import { DAY_MS, HOUR_MS } from '@stakewalk/domain';
+
 import { readParticipantCount } from '../../functions/src/challenges/participants';
 import { getOperatorFlags } from '../../functions/src/shared/operatorFlags';
 import {
@@ -6,7 +8,6 @@ import {
   getParticipantRef,
   getUserRef,
 } from '../../functions/src/shared/documents';
-import { DAY_MS, HOUR_MS } from '../../functions/src/shared/durations';
 import { expectRefusal } from '../support/server/assertions';
 import {
   editEntry,
@@ -25,11 +26,11 @@ import {
   createScoringPair,
   createUser,
   GOAL_STEPS,
-  join,
+  joinChallenge,
   joinAndPay,
   PAIR_PAYOUT_CENTS,
-  stake,
-  upload,
+  payStake,
+  uploadSteps,
 } from '../support/server/scenarios';
 import {
   advanceBy,
@@ -69,7 +70,7 @@ it('accepts uploads until an extended cutoff', async () => {
   const { challenge, loser } = await createScoringPair();
   await getChallengeRef(services, challenge.id).update({ cutoffMs: challenge.cutoffMs + DAY_MS });
   await advanceTo(challenge.cutoffMs + HOUR_MS);
-  expect((await upload(loser, challenge, GOAL_STEPS)).met).toBe(true);
+  expect((await uploadSteps(loser, challenge, GOAL_STEPS)).met).toBe(true);
 });
 
 it('settles with a corrected total, which the phone cannot overwrite', async () => {
@@ -78,7 +79,7 @@ it('settles with a corrected total, which the phone cannot overwrite', async () 
   await editEntry(winner, challenge, {
     dayResults: dayResults.map((result) => ({ ...result, steps: 100, isCorrected: true })),
   });
-  await upload(winner, challenge, GOAL_STEPS);
+  await uploadSteps(winner, challenge, GOAL_STEPS);
   await advanceTo(challenge.cutoffMs);
   expect(await readEntry(winner, challenge)).toMatchObject({
     state: 'lost',
@@ -98,7 +99,7 @@ it('refunds an excluded entry and settles without it', async () => {
 it('refuses uploads to a refunded entry', async () => {
   const { challenge, loser } = await createScoringPair();
   await editEntry(loser, challenge, { outcome: 'excluded', nextActionAt: 0 });
-  await expectRefusal(upload(loser, challenge, GOAL_STEPS), 'uploads_closed');
+  await expectRefusal(uploadSteps(loser, challenge, GOAL_STEPS), 'uploads_closed');
 });
 
 it('does not also pay out a stake that is refunded while settlement runs', async () => {
@@ -139,7 +140,7 @@ it('sends a returned payout again and keeps one ledger event for it', async () =
 it('keeps a challenge unlisted when someone joins it', async () => {
   const { challenge } = await createGroup(1);
   await getChallengeRef(services, challenge.id).update({ isListed: false });
-  await stake(await createUser(), challenge);
+  await payStake(await createUser(), challenge);
   expect((await readChallenge(challenge)).isListed).toBe(false);
 });
 
@@ -171,7 +172,7 @@ describe('resetting a name', () => {
   it('keeps counting the steps, under the replacement name', async () => {
     const { challenge, user } = await createResetRacer();
     setTime(challenge.startMs);
-    await upload(user, challenge, 4_000);
+    await uploadSteps(user, challenge, 4_000);
     expect(await findParticipant(user, challenge)).toMatchObject({
       displayName: 'Walker',
       totalSteps: 4_000,
@@ -180,7 +181,10 @@ describe('resetting a name', () => {
 
   it('requires a new name before the next challenge', async () => {
     const { user } = await createResetRacer();
-    await expectRefusal(join(user, (await createGroup(1)).challenge), 'profile_incomplete');
+    await expectRefusal(
+      joinChallenge(user, (await createGroup(1)).challenge),
+      'profile_incomplete',
+    );
   });
 
   it('shows the new name once the user has chosen one', async () => {

@@ -13,7 +13,7 @@ import {
   createUnpaidChallenge,
   createUser,
   finishWalking,
-  join,
+  joinChallenge,
   joinAndPay,
 } from '../support/server/scenarios';
 import {
@@ -135,7 +135,7 @@ describe('deleteAccount', () => {
   it('cancels the payment of an unpaid entry', async () => {
     const { challenge } = await createGroup(1);
     const user = await createUser();
-    const { entryId } = await join(user, challenge);
+    const { entryId } = await joinChallenge(user, challenge);
     await callAs(user, 'deleteAccount');
     expect(await capturePayment(entryId)).toMatchObject({ status: 'declined' });
   });
@@ -145,7 +145,7 @@ describe('deleteAccount', () => {
     const user = await createUser();
     const [deletionCode] = await Promise.all([
       getRefusalCode(callAs(user, 'deleteAccount')),
-      getRefusalCode(join(user, challenge)),
+      getRefusalCode(joinChallenge(user, challenge)),
     ]);
     expect(Boolean(await findEntry(user, challenge))).toBe(deletionCode !== 'accepted');
   });

@@ -14,7 +14,7 @@ import {
   createSubscriber,
   createUnpaidChallenge,
   createUser,
-  upload,
+  uploadSteps,
 } from '../support/server/scenarios';
 import {
   advanceTo,
@@ -195,8 +195,8 @@ describe('logs', () => {
 
   it('omit step counts when a total is refused and a settlement fails', async () => {
     const { challenge, winner } = await createScoringPair();
-    await upload(winner, challenge, 43_210);
-    await getRefusalCode(upload(winner, challenge, 654_321));
+    await uploadSteps(winner, challenge, 43_210);
+    await getRefusalCode(uploadSteps(winner, challenge, 654_321));
     crashAfterTransactions(1);
     await advanceTo(challenge.cutoffMs);
     expect(logLines).not.toEqual([]);

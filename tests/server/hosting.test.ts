@@ -1,8 +1,7 @@
-import { type Challenge, requestSchemas, type User } from '@stakewalk/domain';
+import { type Challenge, DAY_MS, requestSchemas, type User } from '@stakewalk/domain';
 
 import { signInUser } from '../../functions/src/auth/signInUser';
 import { createChallenge } from '../../functions/src/challenges/createChallenge';
-import { DAY_MS } from '../../functions/src/shared/durations';
 import { unavailablePayments } from '../../functions/src/unavailableServices';
 import { expectRefusal, getRefusalCode } from '../support/server/assertions';
 import {
@@ -22,9 +21,9 @@ import {
   createUnpaidChallenge,
   createUser,
   hostChallenge,
-  join,
+  joinChallenge,
   joinAndPay,
-  stake,
+  payStake,
 } from '../support/server/scenarios';
 import {
   advanceBy,
@@ -123,9 +122,9 @@ describe('listing', () => {
     const host = await createUser();
     const challenge = await createUnpaidChallenge(host);
     expect(challenge.isListed).toBe(false);
-    await stake(host, challenge);
+    await payStake(host, challenge);
     expect((await readChallenge(challenge)).isListed).toBe(true);
-    await stake(await createUser(), challenge);
+    await payStake(await createUser(), challenge);
     await advanceTo(challenge.startMs);
     expect((await readChallenge(challenge)).isListed).toBe(false);
   });
@@ -169,7 +168,7 @@ describe('cancelChallenge', () => {
   it('ignores an unpaid entry, and removes it with its payment', async () => {
     const { challenge, host } = await createGroup(1);
     const guest = await createUser();
-    const { entryId } = await join(guest, challenge);
+    const { entryId } = await joinChallenge(guest, challenge);
     await cancel(host, challenge);
     await advanceBy(0);
     expect(await findEntry(guest, challenge)).toBeUndefined();

@@ -1,7 +1,6 @@
-import { type User } from '@stakewalk/domain';
+import { HOUR_MS, type User } from '@stakewalk/domain';
 
 import { getStatsRef } from '../../functions/src/shared/documents';
-import { HOUR_MS } from '../../functions/src/shared/durations';
 import { expectRefusal } from '../support/server/assertions';
 import {
   createGroup,
@@ -10,8 +9,8 @@ import {
   createUnpaidChallenge,
   createUser,
   hostChallenge,
-  join,
-  stake,
+  joinChallenge,
+  payStake,
 } from '../support/server/scenarios';
 import { callAs, INITIAL_TIME_MS, services, setTime } from '../support/server/testServer';
 
@@ -23,9 +22,9 @@ describe('resolveInvite', () => {
   it('admits the user to an invite-only challenge', async () => {
     const { challenge } = await createGroup(1, { visibility: 'invite' });
     const guest = await createUser();
-    await expectRefusal(join(guest, challenge), 'challenge_not_found');
+    await expectRefusal(joinChallenge(guest, challenge), 'challenge_not_found');
     expect(await resolve(guest, challenge.inviteCode)).toEqual({ challengeId: challenge.id });
-    expect(await stake(guest, challenge)).toEqual({ status: 'staked' });
+    expect(await payStake(guest, challenge)).toEqual({ status: 'staked' });
   });
 
   it('refuses before the host has staked', async () => {

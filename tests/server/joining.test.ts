@@ -1,4 +1,4 @@
-import { type Challenge, getEndMs, type User } from '@stakewalk/domain';
+import { type Challenge, getEndMs, HOUR_MS, type User } from '@stakewalk/domain';
 
 import { readParticipantCount } from '../../functions/src/challenges/participants';
 import {
@@ -7,7 +7,6 @@ import {
   getLedgerEvents,
   getStatsRef,
 } from '../../functions/src/shared/documents';
-import { HOUR_MS } from '../../functions/src/shared/durations';
 import { expectRefusal } from '../support/server/assertions';
 import {
   findEntry,
@@ -26,10 +25,10 @@ import {
   createUnpaidChallenge,
   createUser,
   createUsers,
-  join,
+  joinChallenge,
   joinAndPay,
-  stake,
-  upload,
+  payStake,
+  uploadSteps,
 } from '../support/server/scenarios';
 import { advanceBy, callAs, services, setFaults, setTime } from '../support/server/testServer';
 
@@ -48,7 +47,7 @@ function discard(owner: User, target = challenge) {
 
 describe('joinChallenge', () => {
   it('opens a payment for the buy-in, without a subscription', async () => {
-    const { entryId, status } = await join(user, challenge);
+    const { entryId, status } = await joinChallenge(user, challenge);
     expect(status).toBe('unpaid');
     expect(await services.payments.findPaymentRecord(entryId)).toMatchObject({
       amountCents: BUY_IN_CENTS,
@@ -57,56 +56,59 @@ describe('joinChallenge', () => {
   });
 
   it('gives a user one entry and one charge, however often they retry', async () => {
-    const { entryId } = await join(user, challenge);
+    const { entryId } = await joinChallenge(user, challenge);
     await services.payments.payStake(entryId, { kind: 'decline', message: 'Card declined' });
-    await stake(user, challenge);
-    await stake(user, challenge);
-    expect(await join(user, challenge)).toEqual({ entryId, status: 'staked' });
+    await payStake(user, challenge);
+    await payStake(user, challenge);
+    expect(await joinChallenge(user, challenge)).toEqual({ entryId, status: 'staked' });
     expect(await readLedger(user)).toEqual({ stake: BUY_IN_CENTS });
     expect(await readParticipantCount(services, challenge.id)).toBe(2);
   });
 
   it('refuses before the host has staked', async () => {
-    await expectRefusal(join(user, await createUnpaidChallenge(host)), 'challenge_not_open');
+    await expectRefusal(
+      joinChallenge(user, await createUnpaidChallenge(host)),
+      'challenge_not_open',
+    );
   });
 
   it('refuses from the start, before the scheduler has run', async () => {
     setTime(challenge.startMs);
-    await expectRefusal(join(user, challenge), 'challenge_started');
+    await expectRefusal(joinChallenge(user, challenge), 'challenge_started');
   });
 
   it('cancels an unpaid payment when its owner retries after the start', async () => {
-    const { entryId } = await join(user, challenge);
+    const { entryId } = await joinChallenge(user, challenge);
     setTime(challenge.startMs);
-    await expectRefusal(join(user, challenge), 'challenge_started');
+    await expectRefusal(joinChallenge(user, challenge), 'challenge_started');
     expect(await capturePayment(entryId)).toMatchObject({ status: 'declined' });
   });
 
   it('refuses participant 10,001', async () => {
     await getStatsRef(services, challenge.id).set({ participantCount: 10_000 });
-    await expectRefusal(join(user, challenge), 'challenge_full');
+    await expectRefusal(joinChallenge(user, challenge), 'challenge_full');
   });
 
   it('refuses the 31st unsettled entry of a user', async () => {
     for (let count = 0; count < 30; count++) await createUnpaidChallenge(user);
-    await expectRefusal(join(user, challenge), 'too_many_entries');
+    await expectRefusal(joinChallenge(user, challenge), 'too_many_entries');
   });
 
   it('replaces an entry whose payment the provider has expired', async () => {
-    const { entryId } = await join(user, challenge);
+    const { entryId } = await joinChallenge(user, challenge);
     await services.payments.cancelPayment((await readEntry(user, challenge)).paymentRef ?? '');
-    expect((await join(user, challenge)).entryId).not.toBe(entryId);
+    expect((await joinChallenge(user, challenge)).entryId).not.toBe(entryId);
   });
 
   it('does not count an unpaid entry as a participant', async () => {
-    await join(user, challenge);
+    await joinChallenge(user, challenge);
     expect(await readParticipantCount(services, challenge.id)).toBe(1);
     expect(await findParticipant(user, challenge)).toBeUndefined();
   });
 
   it('admits 200 simultaneous users with an exact count', async () => {
     const users = await createUsers(200);
-    const responses = await Promise.all(users.map((guest) => stake(guest, challenge)));
+    const responses = await Promise.all(users.map((guest) => payStake(guest, challenge)));
     expect(responses.filter(({ status }) => status === 'staked')).toHaveLength(200);
     expect(await readParticipantCount(services, challenge.id)).toBe(201);
     expect(await countDocuments(getLedgerEvents(services))).toBe(201);
@@ -116,9 +118,9 @@ describe('joinChallenge', () => {
     const readUpdateTime = async () =>
       (await getChallengeRef(services, challenge.id).get()).updateTime;
     const updateTime = await readUpdateTime();
-    await stake(user, challenge);
+    await payStake(user, challenge);
     setTime(getEndMs(challenge));
-    await upload(user, challenge, 100);
+    await uploadSteps(user, challenge, 100);
     await callAs(user, 'confirmResults', { challengeId: challenge.id });
     expect(await readUpdateTime()).toEqual(updateTime);
   });
@@ -126,7 +128,7 @@ describe('joinChallenge', () => {
 
 describe('confirmStake', () => {
   it('leaves the entry unpaid until the provider reports a capture', async () => {
-    await join(user, challenge);
+    await joinChallenge(user, challenge);
     expect(await confirmStake(user, challenge)).toEqual({ status: 'unpaid' });
     expect(await readLedger(user)).toEqual({});
   });
@@ -139,7 +141,7 @@ describe('confirmStake', () => {
   });
 
   it('refunds and flags a captured amount that differs from the stake', async () => {
-    await capturePayment((await join(user, challenge)).entryId, 1_500);
+    await capturePayment((await joinChallenge(user, challenge)).entryId, 1_500);
     expect(await confirmStake(user, challenge)).toEqual({ status: 'refunding' });
     await advanceBy(0);
     expect(await readLedger(user)).toEqual({ stake: 1_500, refund: 1_500 });
@@ -153,10 +155,10 @@ describe('confirmStake', () => {
   });
 
   it('refunds in full a payment captured at the start', async () => {
-    const { entryId } = await join(user, challenge);
+    const { entryId } = await joinChallenge(user, challenge);
     setTime(challenge.startMs);
     await capturePayment(entryId);
-    expect(await join(user, challenge)).toEqual({ entryId, status: 'refunding' });
+    expect(await joinChallenge(user, challenge)).toEqual({ entryId, status: 'refunding' });
     await advanceBy(0);
     expect(await readEntry(user, challenge)).toMatchObject({
       state: 'refunded',
@@ -166,7 +168,7 @@ describe('confirmStake', () => {
   });
 
   it('refunds in full a payment captured after a cancellation', async () => {
-    const { entryId } = await join(user, challenge);
+    const { entryId } = await joinChallenge(user, challenge);
     await callAs(host, 'cancelChallenge', { challengeId: challenge.id });
     await capturePayment(entryId);
     expect(await confirmStake(user, challenge)).toEqual({ status: 'refunding' });
@@ -181,21 +183,21 @@ describe('confirmStake', () => {
 
 describe('discardEntry', () => {
   it('cancels the payment and removes the entry', async () => {
-    const { entryId } = await join(user, challenge);
+    const { entryId } = await joinChallenge(user, challenge);
     await discard(user);
     expect(await findEntry(user, challenge)).toBeUndefined();
     expect(await capturePayment(entryId)).toMatchObject({ status: 'declined' });
   });
 
   it('lets the user join again with a new entry', async () => {
-    const { entryId } = await join(user, challenge);
+    const { entryId } = await joinChallenge(user, challenge);
     await discard(user);
-    expect(await stake(user, challenge)).toEqual({ status: 'staked' });
+    expect(await payStake(user, challenge)).toEqual({ status: 'staked' });
     expect((await readEntry(user, challenge)).id).not.toBe(entryId);
   });
 
   it('keeps the entry while the provider does not answer', async () => {
-    await join(user, challenge);
+    await joinChallenge(user, challenge);
     setFaults({ cancelPayment: 'timeout_before' });
     await expectRefusal(discard(user), 'provider_timeout');
     expect((await readEntry(user, challenge)).state).toBe('pending_payment');

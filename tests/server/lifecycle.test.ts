@@ -1,10 +1,9 @@
-import { type Challenge, getEndMs } from '@stakewalk/domain';
+import { type Challenge, DAY_MS, getEndMs, HOUR_MS } from '@stakewalk/domain';
 
 import { processChallenges } from '../../functions/src/challenges/processChallenges';
 import { scheduledJobs } from '../../functions/src/scheduledJobs';
 import { SCORING_POLL_MS } from '../../functions/src/settlement/scoreChallenge';
 import { getChallengeRef } from '../../functions/src/shared/documents';
-import { DAY_MS, HOUR_MS } from '../../functions/src/shared/durations';
 import { expectRefusal } from '../support/server/assertions';
 import {
   findEntry,
@@ -21,9 +20,9 @@ import {
   createScoringPair,
   createUser,
   GOAL_STEPS,
-  join,
+  joinChallenge,
   joinAndPay,
-  upload,
+  uploadSteps,
 } from '../support/server/scenarios';
 import {
   advanceBy,
@@ -49,14 +48,14 @@ describe('state changes', () => {
   it('stays active until the last day ends, even if every goal was met earlier', async () => {
     const { challenge, host, guest } = await createPair();
     await advanceTo(challenge.startMs);
-    await Promise.all([host, guest].map((user) => upload(user, challenge, GOAL_STEPS)));
+    await Promise.all([host, guest].map((user) => uploadSteps(user, challenge, GOAL_STEPS)));
     expect(await readStateAt(challenge, getEndMs(challenge) - 1)).toBe('active');
     expect(await readStateAt(challenge, getEndMs(challenge))).toBe('settled');
   });
 
   it('gives an unconfirmed short entry until the cutoff', async () => {
     const { challenge, loser } = await createScoringPair();
-    await upload(loser, challenge, 100);
+    await uploadSteps(loser, challenge, 100);
     expect(await readStateAt(challenge, challenge.cutoffMs - 1)).toBe('scoring');
     expect(await readStateAt(challenge, challenge.cutoffMs)).toBe('settled');
   });
@@ -65,7 +64,7 @@ describe('state changes', () => {
     const { challenge, loser } = await createScoringPair();
     await callAs(loser, 'confirmResults', { challengeId: challenge.id });
     expect(await readStateAt(challenge, getEndMs(challenge) + SCORING_POLL_MS)).toBe('settled');
-    await expectRefusal(upload(loser, challenge, GOAL_STEPS), 'uploads_closed');
+    await expectRefusal(uploadSteps(loser, challenge, GOAL_STEPS), 'uploads_closed');
   });
 
   it('catches up in one run after an outage of the scheduler', async () => {
@@ -77,7 +76,7 @@ describe('state changes', () => {
 
   it('cancels and refunds a group with one staked entry, whatever the unpaid ones', async () => {
     const { challenge, host } = await createGroup(1);
-    await join(await createUser(), challenge);
+    await joinChallenge(await createUser(), challenge);
     expect(await readStateAt(challenge, challenge.startMs)).toBe('canceled');
     expect((await readChallenge(challenge)).cancelReason).toBe('too_few_participants');
     expect(await readLedger(host)).toEqual({ stake: BUY_IN_CENTS, refund: BUY_IN_CENTS });
@@ -86,7 +85,7 @@ describe('state changes', () => {
   it('removes an unpaid entry at the start', async () => {
     const { challenge } = await createPair();
     const user = await createUser();
-    await join(user, challenge);
+    await joinChallenge(user, challenge);
     expect(await readStateAt(challenge, challenge.startMs)).toBe('active');
     expect(await findEntry(user, challenge)).toBeUndefined();
   });
@@ -109,7 +108,7 @@ describe('a provider outage at the start', () => {
 
   it('counts the uploads that the unresolved entry made meanwhile', async () => {
     const { challenge, user } = await createUnresolvedEntry({ type: 'race' });
-    await upload(user, challenge, 9_000);
+    await uploadSteps(user, challenge, 9_000);
     setFaults();
     expect(await readStateAt(challenge, challenge.startMs + HOUR_MS)).toBe('active');
     expect((await findParticipant(user, challenge))?.totalSteps).toBe(9_000);

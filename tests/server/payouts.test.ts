@@ -1,7 +1,6 @@
-import { type Challenge, type User } from '@stakewalk/domain';
+import { type Challenge, DAY_MS, HOUR_MS, type User } from '@stakewalk/domain';
 
 import { processEntry } from '../../functions/src/payments/processEntries';
-import { DAY_MS, HOUR_MS } from '../../functions/src/shared/durations';
 import {
   listFlagKinds,
   listReceivedCents,

@@ -1,3 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '@stakewalk/domain';
+
 import { processChallenges } from '../../functions/src/challenges/processChallenges';
 import { SCORING_POLL_MS } from '../../functions/src/settlement/scoreChallenge';
 import { CHUNK_SIZE, settleChallenge } from '../../functions/src/settlement/settleChallenge';
@@ -9,7 +11,6 @@ import {
   queryUndecidedEntries,
 } from '../../functions/src/shared/documents';
 import { LEASE_MS } from '../../functions/src/shared/dueWork';
-import { HOUR_MS, MINUTE_MS } from '../../functions/src/shared/durations';
 import { expectRefusal } from '../support/server/assertions';
 import { crashAfterTransactions } from '../support/server/crashes';
 import {
@@ -33,11 +34,11 @@ import {
   createUnpaidChallenge,
   createUser,
   GOAL_STEPS,
-  join,
+  joinChallenge,
   joinAndPay,
   PAIR_PAYOUT_CENTS,
-  stake,
-  upload,
+  payStake,
+  uploadSteps,
 } from '../support/server/scenarios';
 import {
   advanceBy,
@@ -56,9 +57,9 @@ describe('taking a stake', () => {
       const { challenge } = await createGroup(1);
       const user = await createUser();
       setFaults({ openPayment: fault });
-      await expectRefusal(join(user, challenge), 'provider_timeout');
+      await expectRefusal(joinChallenge(user, challenge), 'provider_timeout');
       setFaults();
-      expect(await stake(user, challenge)).toEqual({ status: 'staked' });
+      expect(await payStake(user, challenge)).toEqual({ status: 'staked' });
       const payments = await services.payments.listPayments();
       expect(payments.filter(({ userId }) => userId === user.id)).toHaveLength(1);
     },
@@ -68,7 +69,7 @@ describe('taking a stake', () => {
     const { challenge } = await createGroup(1);
     const user = await createUser();
     setFaults({ openPayment: 'timeout_after' });
-    await expectRefusal(join(user, challenge), 'provider_timeout');
+    await expectRefusal(joinChallenge(user, challenge), 'provider_timeout');
     setFaults();
     await capturePayment((await readEntry(user, challenge)).id);
     await advanceTo(challenge.startMs);
@@ -91,13 +92,13 @@ describe('taking a stake', () => {
     setFaults({ getPayment: 'timeout_before' });
     await expectRefusal(confirmStake(user, challenge), 'provider_timeout');
     setFaults();
-    expect((await join(user, challenge)).status).toBe('staked');
+    expect((await joinChallenge(user, challenge)).status).toBe('staked');
   });
 
   it('removes an entry whose payment was canceled without an answer', async () => {
     const { challenge } = await createGroup(1);
     const user = await createUser();
-    await join(user, challenge);
+    await joinChallenge(user, challenge);
     setFaults({ cancelPayment: 'timeout_after' });
     const call = callAs(user, 'discardEntry', { challengeId: challenge.id });
     await expectRefusal(call, 'provider_timeout');
@@ -158,7 +159,7 @@ describe('settling', () => {
     const { challenge, host } = await createPair();
     await activateAccounts(host);
     setTime(challenge.startMs);
-    await upload(host, challenge, GOAL_STEPS);
+    await uploadSteps(host, challenge, GOAL_STEPS);
     const crash = crashAfterTransactions(count);
     await advanceTo(challenge.cutoffMs);
     crash.restore();
@@ -213,7 +214,7 @@ describe('settling', () => {
     await advanceBy(SCORING_POLL_MS);
     crash.restore();
     expect((await readEntry(loser, challenge)).outcome).toBeNull();
-    await expectRefusal(upload(loser, challenge, GOAL_STEPS), 'uploads_closed');
+    await expectRefusal(uploadSteps(loser, challenge, GOAL_STEPS), 'uploads_closed');
   });
 
   it('stops and flags if its input was edited after a part of the result was applied', async () => {

@@ -1,8 +1,8 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stakewalk/domain';
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { getSignInCodeRef } from '../../functions/src/auth/signInCodes';
 import { readDocument } from '../../functions/src/shared/documents';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../functions/src/shared/durations';
 import { expectRefusal, getRefusalCode } from '../support/server/assertions';
 import { dumpDatabase, readUser } from '../support/server/queries';
 import { createUser } from '../support/server/scenarios';

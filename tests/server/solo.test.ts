@@ -1,6 +1,5 @@
-import { type Challenge, type User } from '@stakewalk/domain';
+import { type Challenge, DAY_MS, type User } from '@stakewalk/domain';
 
-import { DAY_MS } from '../../functions/src/shared/durations';
 import { unavailableSubscriptions } from '../../functions/src/unavailableServices';
 import { refreshSubscription } from '../../functions/src/users/refreshSubscription';
 import { expectRefusal } from '../support/server/assertions';
@@ -11,7 +10,7 @@ import {
   createUser,
   finishWalking,
   hostChallenge,
-  join,
+  joinChallenge,
 } from '../support/server/scenarios';
 import {
   advanceTo,
@@ -56,7 +55,7 @@ describe('creating a solo challenge', () => {
 
   it('admits nobody else', async () => {
     const challenge = await hostChallenge(await createSubscriber(), solo);
-    await expectRefusal(join(await createUser(), challenge), 'challenge_not_found');
+    await expectRefusal(joinChallenge(await createUser(), challenge), 'challenge_not_found');
   });
 });
 

@@ -1,5 +1,6 @@
+import { DAY_MS } from '@stakewalk/domain';
+
 import { auditLedger } from '../../dev/audit/auditLedger';
-import { DAY_MS } from '../../functions/src/shared/durations';
 import {
   FIXTURE_CHALLENGES,
   FIXTURE_ENTRIES,
@@ -8,7 +9,7 @@ import {
   loadFormatFixture,
 } from '../support/server/formatFixture';
 import { listReceivedCents } from '../support/server/queries';
-import { activateAccounts, GOAL_STEPS, upload } from '../support/server/scenarios';
+import { activateAccounts, GOAL_STEPS, uploadSteps } from '../support/server/scenarios';
 import { advanceBy, services, setTime } from '../support/server/testServer';
 
 async function driveToCompletion(): Promise<void> {
@@ -19,11 +20,11 @@ async function driveToCompletion(): Promise<void> {
   await advanceBy(DAY_MS);
 
   const active = getFixtureMember('Active host');
-  await upload(active.user, active.challenge, GOAL_STEPS, 1);
-  await upload(active.user, active.challenge, GOAL_STEPS, 2);
+  await uploadSteps(active.user, active.challenge, GOAL_STEPS, 1);
+  await uploadSteps(active.user, active.challenge, GOAL_STEPS, 2);
   const open = getFixtureMember('Unconfirmed');
   setTime(open.challenge.startMs);
-  await upload(open.user, open.challenge, GOAL_STEPS);
+  await uploadSteps(open.user, open.challenge, GOAL_STEPS);
   await advanceBy(2 * DAY_MS);
 }
 

@@ -1,7 +1,6 @@
-import { type Challenge, getDayRange, getEndMs, type User } from '@stakewalk/domain';
+import { type Challenge, getDayRange, getEndMs, HOUR_MS, type User } from '@stakewalk/domain';
 
 import { getProgressRef, readDocument } from '../../functions/src/shared/documents';
-import { HOUR_MS } from '../../functions/src/shared/durations';
 import { expectRefusal } from '../support/server/assertions';
 import { findParticipant, listFlagKinds, readEntry } from '../support/server/queries';
 import {
@@ -10,7 +9,7 @@ import {
   createScoringPair,
   finishWalking,
   GOAL_STEPS,
-  upload,
+  uploadSteps,
 } from '../support/server/scenarios';
 import { advanceTo, callAs, services, setTime } from '../support/server/testServer';
 
@@ -32,7 +31,7 @@ describe('submitDayResult', () => {
     [100_000, true],
   ])('stores %i steps with met: %s', async (steps, met) => {
     const { challenge, host } = await createRunningPair();
-    await upload(host, challenge, steps);
+    await uploadSteps(host, challenge, steps);
     const { id: entryId, dayResults } = await readEntry(host, challenge);
     expect(dayResults).toEqual([
       { entryId, dayIndex: 0, steps, met, source: 'health_store', submittedAt: challenge.startMs },
@@ -41,16 +40,16 @@ describe('submitDayResult', () => {
 
   it.each([4_000, 5_000])('keeps a total of 5000 unchanged when %i arrives', async (steps) => {
     const { challenge, host } = await createRunningPair();
-    const stored = await upload(host, challenge, 5_000);
+    const stored = await uploadSteps(host, challenge, 5_000);
     setTime(challenge.startMs + HOUR_MS);
-    expect(await upload(host, challenge, steps)).toEqual(stored);
+    expect(await uploadSteps(host, challenge, steps)).toEqual(stored);
     expect((await readEntry(host, challenge)).dayResults).toEqual([stored]);
   });
 
   it('accepts earlier days until the cutoff, and keeps them in order', async () => {
     const { challenge, host } = await createPair({ lengthDays: 3 });
     await advanceTo(challenge.cutoffMs - 1);
-    for (const dayIndex of [2, 0, 1]) await upload(host, challenge, 100, dayIndex);
+    for (const dayIndex of [2, 0, 1]) await uploadSteps(host, challenge, 100, dayIndex);
     const { dayResults } = await readEntry(host, challenge);
     expect(dayResults.map(({ dayIndex }) => dayIndex)).toEqual([0, 1, 2]);
   });
@@ -58,43 +57,43 @@ describe('submitDayResult', () => {
   it('refuses a day that has not started', async () => {
     const { challenge, host } = await createRunningPair({ lengthDays: 3 });
     setTime(getDayRange(challenge, 1).startMs - 1);
-    await expectRefusal(upload(host, challenge, 100, 1), 'day_not_started');
+    await expectRefusal(uploadSteps(host, challenge, 100, 1), 'day_not_started');
   });
 
   it('refuses a day outside the challenge', async () => {
     const { challenge, host } = await createRunningPair();
-    await expectRefusal(upload(host, challenge, 100, 1), 'day_out_of_range');
+    await expectRefusal(uploadSteps(host, challenge, 100, 1), 'day_out_of_range');
   });
 
   it('accepts the first day before the scheduler has started the challenge', async () => {
     const { challenge, host } = await createPair();
     setTime(challenge.startMs);
-    expect((await upload(host, challenge, 100)).steps).toBe(100);
+    expect((await uploadSteps(host, challenge, 100)).steps).toBe(100);
   });
 
   it('refuses from the cutoff, before the scheduler has settled', async () => {
     const { challenge, host } = await createRunningPair();
     setTime(challenge.cutoffMs);
-    await expectRefusal(upload(host, challenge, 100), 'uploads_closed');
+    await expectRefusal(uploadSteps(host, challenge, 100), 'uploads_closed');
   });
 
   it('answers a repeat of an accepted upload after the cutoff with the stored total', async () => {
     const { challenge, host } = await createRunningPair();
-    const stored = await upload(host, challenge, 100);
+    const stored = await uploadSteps(host, challenge, 100);
     await advanceTo(challenge.cutoffMs);
-    expect(await upload(host, challenge, 100)).toEqual(stored);
+    expect(await uploadSteps(host, challenge, 100)).toEqual(stored);
   });
 
   it('refuses a canceled challenge', async () => {
     const { challenge, host } = await createGroup(1);
     await advanceTo(challenge.startMs);
-    await expectRefusal(upload(host, challenge, 100), 'challenge_canceled');
+    await expectRefusal(uploadSteps(host, challenge, 100), 'challenge_canceled');
   });
 
   it('refuses and flags a total above 100,000, and keeps the earlier one', async () => {
     const { challenge, host } = await createRunningPair();
-    const stored = await upload(host, challenge, 9_000);
-    await expectRefusal(upload(host, challenge, 100_001), 'steps_over_limit');
+    const stored = await uploadSteps(host, challenge, 9_000);
+    await expectRefusal(uploadSteps(host, challenge, 100_001), 'steps_over_limit');
     expect(await listFlagKinds()).toEqual(['steps_over_limit']);
     expect((await readEntry(host, challenge)).dayResults).toEqual([stored]);
   });
@@ -105,7 +104,7 @@ describe('submitDayResult', () => {
     ['accountability', 50_001, []],
   ] as const)('accepts a %s day of %i steps with the flags %j', async (type, steps, flagKinds) => {
     const { challenge, host } = await createRunningPair({ type });
-    expect((await upload(host, challenge, steps)).steps).toBe(steps);
+    expect((await uploadSteps(host, challenge, steps)).steps).toBe(steps);
     expect(await listFlagKinds()).toEqual(flagKinds);
   });
 });
@@ -130,7 +129,7 @@ describe('what other participants see', () => {
 
   it('publishes no total in an accountability challenge', async () => {
     const { challenge, host } = await createRunningPair();
-    await upload(host, challenge, 9_000);
+    await uploadSteps(host, challenge, 9_000);
     expect(await findParticipant(host, challenge)).toMatchObject({ totalSteps: null });
   });
 
@@ -139,7 +138,7 @@ describe('what other participants see', () => {
     const readProgress = () => readDocument(getProgressRef(services, challenge.id));
     await finishWalking(challenge, [host], [[100]]);
     expect(await readProgress()).toEqual({ shortCount: 1 });
-    await upload(host, challenge, GOAL_STEPS);
+    await uploadSteps(host, challenge, GOAL_STEPS);
     expect(await readProgress()).toEqual({ shortCount: 0 });
   });
 });
@@ -164,7 +163,7 @@ describe('finality', () => {
   it('still counts a higher total that arrives after the confirmation', async () => {
     const { challenge, loser } = await createScoringPair();
     await confirm(loser, challenge);
-    await upload(loser, challenge, GOAL_STEPS);
+    await uploadSteps(loser, challenge, GOAL_STEPS);
     await advanceTo(challenge.cutoffMs);
     expect((await readEntry(loser, challenge)).outcome).toBe('refunded');
   });

@@ -7,7 +7,7 @@ import {
   uploadSteps,
 } from '../../scenario';
 import { DEV_PORTS } from '../../shared/devApi';
-import { createGroup, createOthers, getSceneMs, type Scene, signInWithSteps } from '../scene';
+import { createGroup, getSceneMs, type Scene, signInWithSteps } from '../scene';
 
 const FIRESTORE_URL = new RegExp(`:${DEV_PORTS.firestore}/`);
 

@@ -103,7 +103,7 @@ export const captureResults: Scene = async ({ device, capture, captureEnd }) => 
   const maya = await createUser('Maya');
   await setPayoutStatus(maya, 'active');
   await setSubscriptionStatus(maya, 'active');
-  await playToSettlement([maya, ...(await createOthers(4))], ENDINGS);
+  await settleEndings([maya, ...(await createOthers(4))], ENDINGS);
   await signInWithSteps(device, maya);
 
   await capture('home-results', 'New results');
@@ -137,7 +137,7 @@ export const captureLatePayment: Scene = async ({ device, capture }) => {
 export const capturePayouts: Scene = async ({ device, capture }) => {
   await setClock(getSceneMs(-5));
   const maya = await createUser('Maya');
-  await playToSettlement([maya, ...(await createOthers(3))], ENDINGS.slice(0, 1));
+  await settleEndings([maya, ...(await createOthers(3))], ENDINGS.slice(0, 1));
   await createGroup([maya], { buyInCents: 6_700 });
   await signInWithSteps(device, maya);
 
@@ -161,14 +161,14 @@ export const capturePayouts: Scene = async ({ device, capture }) => {
   await capture('wallet-payout-in-transit', 'once our provider confirms it');
 };
 
-async function playToSettlement(users: ScenarioUser[], endings: Ending[]): Promise<void> {
-  const plays = [];
+async function settleEndings(users: ScenarioUser[], endings: Ending[]): Promise<void> {
+  const settlements = [];
   for (const { options, dailySteps } of endings) {
     const challenge = await createGroup(users.slice(0, dailySteps.length), options);
-    plays.push({ challenge, dailySteps });
+    settlements.push({ challenge, dailySteps });
   }
   await advanceClockTo(getSceneMs(-2));
-  for (const { challenge, dailySteps } of plays) {
+  for (const { challenge, dailySteps } of settlements) {
     await Promise.all(
       users.map((user, index) => uploadSteps(user, challenge, dailySteps[index] ?? [])),
     );

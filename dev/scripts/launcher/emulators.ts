@@ -29,7 +29,7 @@ export interface EmulatorOptions {
   extraPorts?: PortsByServerName;
 }
 
-export const EMULATOR_LOG_PATH = path.join(ARTIFACTS_DIRECTORY, 'emulators.log');
+const EMULATOR_LOG_PATH = path.join(ARTIFACTS_DIRECTORY, 'emulators.log');
 const LOG_HINT = `See ${path.relative(ROOT_DIRECTORY, EMULATOR_LOG_PATH)}.`;
 
 /**

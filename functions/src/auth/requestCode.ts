@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto';
 import {
   type CallableRequest,
   type EpochMs,
+  MINUTE_MS,
   Refusal,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
@@ -11,7 +12,6 @@ import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import type { AnonymousCaller, Services } from '../services';
 import { getErrorCode } from '../shared/documents';
-import { MINUTE_MS } from '../shared/durations';
 import { getRateLimitRef, type RateLimitKey, readRateLimit } from '../shared/rateLimits';
 import { getSignInCodeRef, hashSignInCode } from './signInCodes';
 import { createSignInEmail } from './signInEmail';

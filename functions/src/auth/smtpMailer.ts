@@ -1,5 +1,6 @@
+import { SECOND_MS } from '@stakewalk/domain';
+
 import type { Mailer } from '../services';
-import { SECOND_MS } from '../shared/durations';
 
 const SMTP_TIMEOUT_MS = 10 * SECOND_MS;
 

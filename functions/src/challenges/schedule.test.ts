@@ -1,6 +1,6 @@
+import { HOUR_MS } from '@stakewalk/domain';
 import fc from 'fast-check';
 
-import { HOUR_MS } from '../shared/durations';
 import { addDays, computeSchedule, getLocalDate } from './schedule';
 
 function getStart(startDate: string, timeZone: string): string {

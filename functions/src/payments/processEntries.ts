@@ -1,4 +1,4 @@
-import { type Entry, isMoneyOwed } from '@stakewalk/domain';
+import { type Entry, isMoneyOwed, isWithdrawn } from '@stakewalk/domain';
 
 import { updateEntry } from '../challenges/entries';
 import type { Services } from '../services';
@@ -8,7 +8,7 @@ import { raiseFlag } from '../shared/operatorFlags';
 import { ignoreProviderTimeout } from '../shared/providers';
 import { resolvePayment } from './stakePayments';
 import { processTransfer } from './transfers';
-import { isWithdrawn, isWithdrawnByOperator, recordOperatorRefund } from './withdrawals';
+import { isWithdrawnByOperator, recordOperatorRefund } from './withdrawals';
 
 const ENTRY_CONCURRENCY = 50;
 

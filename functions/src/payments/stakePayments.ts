@@ -1,4 +1,4 @@
-import type { Challenge, Entry, StakeStatus } from '@stakewalk/domain';
+import { type Challenge, type Entry, isWithdrawn, type StakeStatus } from '@stakewalk/domain';
 
 import { isJoiningOpen } from '../challenges/challengeState';
 import { updateEntry } from '../challenges/entries';
@@ -8,7 +8,6 @@ import { listDocuments, queryUndecidedEntries } from '../shared/documents';
 import { awaitProvider } from '../shared/providers';
 import { recordPayment } from './recordPayment';
 import { createIdempotencyKey } from './transferIntents';
-import { isWithdrawn } from './withdrawals';
 
 // The functions here return the stored entry, or null if it no longer exists. They refuse with
 // `provider_timeout` if the provider does not answer, and the entry then stays `pending_payment`.

@@ -1,11 +1,16 @@
-import type { Entry, ProviderTransfer, Transfer } from '@stakewalk/domain';
+import {
+  DAY_MS,
+  type Entry,
+  HOUR_MS,
+  type ProviderTransfer,
+  type Transfer,
+} from '@stakewalk/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { updateEntry } from '../challenges/entries';
 import type { Services } from '../services';
 import { getChallengeRef, readDocuments } from '../shared/documents';
 import { getRetryTimeMs } from '../shared/dueWork';
-import { DAY_MS, HOUR_MS } from '../shared/durations';
 import { raiseFlag } from '../shared/operatorFlags';
 import { awaitProvider, ignoreProviderTimeout } from '../shared/providers';
 import { appendLedgerEvent, getLedgerEventRef } from './ledger';

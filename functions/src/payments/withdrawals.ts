@@ -1,4 +1,4 @@
-import type { Entry, EntryOutcome } from '@stakewalk/domain';
+import { type Entry, type EntryOutcome, isWithdrawn } from '@stakewalk/domain';
 
 import { updateEntry } from '../challenges/entries';
 import { removeParticipant } from '../challenges/participants';
@@ -10,11 +10,6 @@ import { getTransferChanges } from './transferIntents';
 const WITHDRAWAL_CONCURRENCY = 20;
 
 type WithdrawalOutcome = Extract<EntryOutcome, 'canceled' | 'excluded'>;
-
-/** True if the entry takes no part in settlement, and whatever was captured is owed back. */
-export function isWithdrawn({ outcome }: Pick<Entry, 'outcome'>): boolean {
-  return outcome === 'canceled' || outcome === 'excluded';
-}
 
 /** Gives `outcome` to each entry that has not changed since it was read, and makes it due. */
 export function withdrawEntries(

@@ -1,9 +1,8 @@
-import type { Challenge } from '@stakewalk/domain';
+import { type Challenge, MINUTE_MS } from '@stakewalk/domain';
 
 import { updateChallenge } from '../challenges/challengeState';
 import type { Services } from '../services';
 import { queryUndecidedEntries } from '../shared/documents';
-import { MINUTE_MS } from '../shared/durations';
 import { settleChallenge } from './settleChallenge';
 
 /** Uploads and confirmations never write the challenge, so the scheduler polls for the last one. */

@@ -1,10 +1,9 @@
-import type { EpochMs } from '@stakewalk/domain';
+import { type EpochMs, HOUR_MS, MINUTE_MS } from '@stakewalk/domain';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Services } from '../services';
 import { runConcurrently } from './concurrency';
 import { getErrorCode, tryConditionalWrite } from './documents';
-import { HOUR_MS, MINUTE_MS } from './durations';
 import { type FlagSubject, raiseFlag } from './operatorFlags';
 
 export const SCHEDULE_INTERVAL_MINUTES = 2;

@@ -1,9 +1,14 @@
-import { type EpochMs, SIGN_IN_CODE_INTERVAL_SECONDS } from '@stakewalk/domain';
+import {
+  DAY_MS,
+  type EpochMs,
+  HOUR_MS,
+  SECOND_MS,
+  SIGN_IN_CODE_INTERVAL_SECONDS,
+} from '@stakewalk/domain';
 import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import type { Services } from '../services';
 import { getCollection } from './documents';
-import { DAY_MS, HOUR_MS, SECOND_MS } from './durations';
 import { createKeyedHash } from './hashing';
 
 /** Sliding windows: at most `maxCount` events in any `durationMs`. */

@@ -45,11 +45,11 @@ export async function createUnpaidChallenge(host: User, terms: Partial<Challenge
 
 export async function hostChallenge(host: User, terms: Partial<Challenge> = {}) {
   const challenge = await createUnpaidChallenge(host, terms);
-  await stake(host, challenge);
+  await payStake(host, challenge);
   return readChallenge(challenge);
 }
 
-export function join(user: User, challenge: Challenge) {
+export function joinChallenge(user: User, challenge: Challenge) {
   return callAs(user, 'joinChallenge', { challengeId: challenge.id });
 }
 
@@ -63,10 +63,10 @@ export function capturePayment(entryId: string, capturedCents?: number) {
 
 /** Pays without confirming, as when the app dies after the payment sheet. */
 export async function joinAndPay(user: User, challenge: Challenge): Promise<void> {
-  await capturePayment((await join(user, challenge)).entryId);
+  await capturePayment((await joinChallenge(user, challenge)).entryId);
 }
 
-export async function stake(user: User, challenge: Challenge) {
+export async function payStake(user: User, challenge: Challenge) {
   await joinAndPay(user, challenge);
   return confirmStake(user, challenge);
 }
@@ -80,7 +80,7 @@ export async function createGroup(userCount: number, terms: Partial<Challenge> =
   await Promise.all(
     guests.map(async (guest) => {
       await callAs(guest, 'resolveInvite', { inviteCode: challenge.inviteCode });
-      await stake(guest, challenge);
+      await payStake(guest, challenge);
     }),
   );
   return { challenge, host, users };
@@ -91,7 +91,7 @@ export async function createPair(terms: Partial<Challenge> = {}) {
   return { challenge, host, guest: users[1] as User };
 }
 
-export function upload(user: User, challenge: Challenge, steps: number, dayIndex = 0) {
+export function uploadSteps(user: User, challenge: Challenge, steps: number, dayIndex = 0) {
   return callAs(user, 'submitDayResult', { challengeId: challenge.id, dayIndex, steps });
 }
 
@@ -105,7 +105,7 @@ export async function finishWalking(challenge: Challenge, users: User[], totals:
   await Promise.all(
     users.map(async (user, index) => {
       for (const [dayIndex, steps] of (totals[index] ?? []).entries()) {
-        await upload(user, challenge, steps, dayIndex);
+        await uploadSteps(user, challenge, steps, dayIndex);
       }
     }),
   );

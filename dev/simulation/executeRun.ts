@@ -1,5 +1,6 @@
+import { DAY_MS, SECOND_MS } from '@stakewalk/domain';
+
 import { getUserRef } from '../../functions/src/shared/documents';
-import { DAY_MS, SECOND_MS } from '../../functions/src/shared/durations';
 import { createReliableProviders } from './faultyInstance';
 import { runScheduledJobs } from './invocations';
 import { performAction } from './performAction';
@@ -11,7 +12,7 @@ const RECOVERY_INTERVALS_DAYS = [1, 1, 31];
 const MAX_ROUND_COUNT = 10;
 
 /** Plays the plan with faults, then stops the faults and lets the scheduler finish. */
-export async function playRun(run: Run): Promise<void> {
+export async function executeRun(run: Run): Promise<void> {
   await createUsers(run);
   let startedTasks: Promise<void>[] = [];
   let currentSecond = 0;
@@ -23,8 +24,8 @@ export async function playRun(run: Run): Promise<void> {
       currentSecond = second;
     }
     run.nowMs = Math.max(run.nowMs, event.atMs);
-    if (event.triggerSite) deferTask(run, event.triggerSite, () => playEvent(run, event));
-    else startedTasks.push(playEvent(run, event));
+    if (event.triggerSite) deferTask(run, event.triggerSite, () => executeEvent(run, event));
+    else startedTasks.push(executeEvent(run, event));
   }
   await Promise.all(startedTasks);
 
@@ -37,7 +38,7 @@ export async function playRun(run: Run): Promise<void> {
   }
 }
 
-function playEvent(run: Run, { action, fault }: PlannedEvent): Promise<void> {
+function executeEvent(run: Run, { action, fault }: PlannedEvent): Promise<void> {
   if (fault) run.faults.push(fault);
   return performAction(run, action);
 }

@@ -1,4 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from '../../functions/src/shared/durations';
+import { HOUR_MS, MINUTE_MS } from '@stakewalk/domain';
+
 import type { Random } from './random';
 import type { PlannedEvent, Scenario, UserAction } from './types';
 
@@ -6,12 +7,12 @@ import type { PlannedEvent, Scenario, UserAction } from './types';
 export const CHUNK_SITE = 'settleChallenge';
 
 /** Each user's uploads and confirmation, payout setup and attempts to delete the account. */
-export function planWalking(random: Random, scenario: Scenario, unbankedUserIds: string[]) {
+export function planUploads(random: Random, scenario: Scenario, unbankedUserIds: string[]) {
   const confirmationProbability = random.drawItem([0.3, 1]);
   const { startMs, endMs, cutoffMs } = scenario.calendar;
 
   return scenario.userIds.flatMap((userId) => {
-    const events = planUploads(random, scenario, userId);
+    const events = planUserUploads(random, scenario, userId);
     const addEvent = (atMs: number, action: UserAction) =>
       events.push({ atMs, action: { ...action, userId } });
 
@@ -30,7 +31,7 @@ export function planWalking(random: Random, scenario: Scenario, unbankedUserIds:
   });
 }
 
-function planUploads(random: Random, scenario: Scenario, userId: string): PlannedEvent[] {
+function planUserUploads(random: Random, scenario: Scenario, userId: string): PlannedEvent[] {
   const { goalSteps, lengthDays } = scenario.terms;
   const { dayStartsMs, endMs, cutoffMs } = scenario.calendar;
   const createUpload = (atMs: number, dayIndex: number, steps: number): PlannedEvent => ({
