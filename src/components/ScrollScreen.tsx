@@ -68,7 +68,7 @@ export function ScrollScreen({ header, footer, onRefresh, children }: ScrollScre
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
   content: { flexGrow: 1, gap: GAP, paddingHorizontal: GUTTER },
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4 },
+  footer: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 4 },
   fade: {
     position: 'absolute',
     top: -GUTTER,

@@ -92,15 +92,13 @@ export const captureRunningChallenges: Scene = async ({ device, capture, capture
   await device.callControl('setTodaySteps', 10_480);
   await device.waitForText('Step Race');
   await capture('home-race', 'You’re 1st of 6');
-  await device.callControl('setTodaySteps', 310);
-  await capture('home-phone-behind', 'This phone has fewer steps');
-  await device.callControl('setTodaySteps', 10_480);
-  await device.waitForText('10,480 of 10,000 today');
   await device.setState({ isStepReadFailing: true });
   await capture('home-read-failed', 'We couldn’t read your latest steps');
   await device.setState({ isStepReadFailing: false, stepAccess: 'denied' });
   await capture('home-access-revoked', 'Your steps aren’t being counted');
   await device.setState({ stepAccess: 'granted' });
+  await device.callControl('setTodaySteps', 310);
+  await capture('home-phone-behind', 'This phone has fewer steps');
 
   await device.press('Settings', 'tab');
   await device.press(/What left your phone/);
