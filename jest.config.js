@@ -65,10 +65,9 @@ module.exports = {
       'tests/contract',
       'tests/simulation',
       'tests/operations',
-      'tests/replay',
     ]),
     createPhoneProject('ios', iosPreset, 'android'),
     createPhoneProject('android', androidPreset, 'ios'),
-    createNodeProject('browser', ['tests/browser']),
+    createNodeProject('endToEnd', ['tests/endToEnd']),
   ],
 };

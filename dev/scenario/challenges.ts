@@ -58,6 +58,17 @@ export async function joinAndPay(user: ScenarioUser, challenge: Challenge): Prom
   await payStake(user, challenge.id);
 }
 
+/** The first of `users` hosts, and the others join in order. */
+export async function hostGroup(
+  [host, ...guests]: ScenarioUser[],
+  options?: ChallengeOptions,
+): Promise<Challenge> {
+  if (!host) throw new Error('users is empty');
+  const challenge = await hostChallenge(host, options);
+  for (const guest of guests) await joinAndPay(guest, challenge);
+  return challenge;
+}
+
 /** Uploads `dailySteps[n]` as day `firstDayIndex + n`. Those days must have started. */
 export async function uploadSteps(
   user: ScenarioUser,

@@ -1,15 +1,8 @@
-import type { Challenge, EpochMs } from '@stakewalk/domain';
+import type { EpochMs } from '@stakewalk/domain';
 import dayjs from 'dayjs';
 
 import { createStepHistory, replaceTodaySteps } from '../fakes/stepSamples';
-import {
-  type ChallengeOptions,
-  createUser,
-  fakeClock,
-  hostChallenge,
-  joinAndPay,
-  type ScenarioUser,
-} from '../scenario';
+import { createUser, fakeClock, type ScenarioUser } from '../scenario';
 import type { PreviewDevice } from './PreviewDevice';
 
 /** Every scene ends up at this local time, a Monday evening. */
@@ -51,17 +44,6 @@ export function getSceneMs(offsetDays = 0): EpochMs {
 
 export function createOthers(userCount: number): Promise<ScenarioUser[]> {
   return Promise.all(OTHER_NAMES.slice(0, userCount).map((name) => createUser(name)));
-}
-
-/** The first of `users` hosts, and the others join in order. */
-export async function createGroup(
-  [host, ...guests]: ScenarioUser[],
-  options?: ChallengeOptions,
-): Promise<Challenge> {
-  if (!host) throw new Error('users is empty');
-  const challenge = await hostChallenge(host, options);
-  for (const guest of guests) await joinAndPay(guest, challenge);
-  return challenge;
 }
 
 /** Signs `user` in with two ordinary weeks in the health store, and grants step access. */

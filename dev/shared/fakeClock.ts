@@ -26,7 +26,3 @@ export async function setClock(nowMs: EpochMs): Promise<void> {
 export async function advanceClockTo(toMs: EpochMs, host?: string): Promise<void> {
   ({ clockOffsetMs } = await callDevFunction('devAdvanceClock', { toMs }, { host }));
 }
-
-export async function runScheduledHandlers(): Promise<void> {
-  ({ clockOffsetMs } = await callDevFunction('devAdvanceClock', { byMs: 0 }));
-}

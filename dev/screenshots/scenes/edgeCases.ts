@@ -2,12 +2,13 @@ import {
   advanceClockTo,
   createUser,
   hostChallenge,
+  hostGroup,
   setClock,
   setSubscriptionStatus,
   uploadSteps,
 } from '../../scenario';
 import { DEV_PORTS } from '../../shared/devApi';
-import { createGroup, getSceneMs, type Scene, signInWithSteps } from '../scene';
+import { getSceneMs, type Scene, signInWithSteps } from '../scene';
 
 const FIRESTORE_URL = new RegExp(`:${DEV_PORTS.firestore}/`);
 
@@ -44,7 +45,7 @@ export const captureExtremes: Scene = async ({ device, capture }) => {
     goalSteps: 50_000,
     buyInCents: 100_000,
   });
-  const race = await createGroup([rival, user], {
+  const race = await hostGroup([rival, user], {
     type: 'race',
     lengthDays: 14,
     buyInCents: 50_000,
@@ -69,7 +70,7 @@ export const captureExtremes: Scene = async ({ device, capture }) => {
 export const captureFailures: Scene = async ({ device, capture }) => {
   const { page } = device;
   const maya = await createUser('Maya');
-  await createGroup([maya]);
+  await hostGroup([maya]);
   await signInWithSteps(device, maya);
   await device.waitForText('Up next');
 

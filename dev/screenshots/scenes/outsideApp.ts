@@ -1,16 +1,16 @@
 import { type Challenge, createInviteLink } from '@stakewalk/domain';
 
 import { createSignInEmail } from '../../../functions/src/auth/signInEmail';
-import { advanceClockTo, callAs, createUser } from '../../scenario';
+import { advanceClockTo, callAs, createUser, hostGroup } from '../../scenario';
 import { DEV_INVITE_BASE_URL } from '../../shared/devApi';
-import { createGroup, createOthers, getSceneMs, type Scene } from '../scene';
+import { createOthers, getSceneMs, type Scene } from '../scene';
 
 export const captureInviteLink: Scene = async ({ device, capture }) => {
   const openInvitePage = ({ inviteCode }: Pick<Challenge, 'inviteCode'>) =>
     device.page.goto(createInviteLink(DEV_INVITE_BASE_URL, inviteCode));
-  const challenge = await createGroup(await createOthers(3), { visibility: 'invite' });
+  const challenge = await hostGroup(await createOthers(3), { visibility: 'invite' });
   const maya = await createUser('Maya');
-  const race = await createGroup([maya], { type: 'race' });
+  const race = await hostGroup([maya], { type: 'race' });
 
   await device.launch(`/invite/${challenge.inviteCode}`);
   await capture('welcome-invited', 'You’re invited');

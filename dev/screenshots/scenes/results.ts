@@ -3,6 +3,7 @@ import {
   callAs,
   type ChallengeOptions,
   createUser,
+  hostGroup,
   type ScenarioUser,
   setClock,
   setPayoutStatus,
@@ -10,7 +11,7 @@ import {
   uploadSteps,
 } from '../../scenario';
 import { callDevFunction } from '../../shared/devClient';
-import { createGroup, createOthers, getSceneMs, type Scene, signInWithSteps } from '../scene';
+import { createOthers, getSceneMs, type Scene, signInWithSteps } from '../scene';
 
 const MET = [11_204, 13_870, 10_315];
 const MISSED = [9_420, 6_140, 8_610];
@@ -122,7 +123,7 @@ export const captureResults: Scene = async ({ device, capture, captureEnd }) => 
 
 export const captureLatePayment: Scene = async ({ device, capture }) => {
   const maya = await createUser('Maya');
-  const challenge = await createGroup(await createOthers(2));
+  const challenge = await hostGroup(await createOthers(2));
   const { entryId } = await callAs(maya, 'joinChallenge', { challengeId: challenge.id });
   await setClock(challenge.startMs + 60_000);
   await signInWithSteps(device, maya, 0);
@@ -138,7 +139,7 @@ export const capturePayouts: Scene = async ({ device, capture }) => {
   await setClock(getSceneMs(-5));
   const maya = await createUser('Maya');
   await settleEndings([maya, ...(await createOthers(3))], ENDINGS.slice(0, 1));
-  await createGroup([maya], { buyInCents: 6_700 });
+  await hostGroup([maya], { buyInCents: 6_700 });
   await signInWithSteps(device, maya);
 
   await capture('home-winnings-waiting', 'in winnings is waiting');
@@ -164,7 +165,7 @@ export const capturePayouts: Scene = async ({ device, capture }) => {
 async function settleEndings(users: ScenarioUser[], endings: Ending[]): Promise<void> {
   const settlements = [];
   for (const { options, dailySteps } of endings) {
-    const challenge = await createGroup(users.slice(0, dailySteps.length), options);
+    const challenge = await hostGroup(users.slice(0, dailySteps.length), options);
     settlements.push({ challenge, dailySteps });
   }
   await advanceClockTo(getSceneMs(-2));

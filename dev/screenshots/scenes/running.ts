@@ -3,11 +3,12 @@ import {
   createUser,
   getDateFromToday,
   hostChallenge,
+  hostGroup,
   setClock,
   setSubscriptionStatus,
   uploadSteps,
 } from '../../scenario';
-import { createGroup, createOthers, getSceneMs, type Scene, signInWithSteps } from '../scene';
+import { createOthers, getSceneMs, type Scene, signInWithSteps } from '../scene';
 
 const RIVAL_RACE_STEPS = [
   [10_900, 8_134],
@@ -21,10 +22,10 @@ export const captureRunningChallenges: Scene = async ({ device, capture, capture
   await setClock(getSceneMs(-4));
   const maya = await createUser('Maya');
   const others = await createOthers(11);
-  const week = await createGroup([...others, maya], { lengthDays: 7, goalSteps: 10_000 });
+  const week = await hostGroup([...others, maya], { lengthDays: 7, goalSteps: 10_000 });
   await advanceClockTo(getSceneMs(-2));
   const racers = others.slice(0, RIVAL_RACE_STEPS.length);
-  const race = await createGroup([...racers, maya], { type: 'race', buyInCents: 1_000 });
+  const race = await hostGroup([...racers, maya], { type: 'race', buyInCents: 1_000 });
   await advanceClockTo(getSceneMs() - 20 * 60_000);
   for (const [index, user] of others.entries()) {
     await uploadSteps(user, week, [10_400, index < 3 ? 6_200 : 11_100, 12_000, 5_000]);
@@ -34,14 +35,14 @@ export const captureRunningChallenges: Scene = async ({ device, capture, capture
   }
   await setSubscriptionStatus(maya, 'active');
   await hostChallenge(maya, { type: 'solo', lengthDays: 7, buyInCents: 3_700 });
-  await createGroup(others.slice(1, 9), { type: 'race', lengthDays: 1, buyInCents: 500 });
-  await createGroup(others, { lengthDays: 7, startDate: getDateFromToday(2) });
-  await createGroup([...others.slice(2, 6), maya], {
+  await hostGroup(others.slice(1, 9), { type: 'race', lengthDays: 1, buyInCents: 500 });
+  await hostGroup(others, { lengthDays: 7, startDate: getDateFromToday(2) });
+  await hostGroup([...others.slice(2, 6), maya], {
     lengthDays: 14,
     buyInCents: 5_000,
     startDate: getDateFromToday(4),
   });
-  await createGroup(others.slice(3, 6), { goalSteps: 12_000, startDate: getDateFromToday(5) });
+  await hostGroup(others.slice(3, 6), { goalSteps: 12_000, startDate: getDateFromToday(5) });
   await advanceClockTo(getSceneMs());
   await signInWithSteps(device, maya);
 
@@ -114,7 +115,7 @@ export const captureRunningChallenges: Scene = async ({ device, capture, capture
 export const captureLastDay: Scene = async ({ device, capture }) => {
   await setClock(getSceneMs(-3));
   const maya = await createUser('Maya');
-  const challenge = await createGroup([...(await createOthers(3)), maya], { goalSteps: 10_000 });
+  const challenge = await hostGroup([...(await createOthers(3)), maya], { goalSteps: 10_000 });
   await advanceClockTo(getSceneMs());
   await signInWithSteps(device, maya);
 
@@ -133,7 +134,7 @@ export const captureLastDay: Scene = async ({ device, capture }) => {
 export const captureGoalStates: Scene = async ({ device, capture }) => {
   await setClock(getSceneMs(-4));
   const maya = await createUser('Maya');
-  await createGroup([...(await createOthers(1)), maya], { lengthDays: 14, goalSteps: 10_000 });
+  await hostGroup([...(await createOthers(1)), maya], { lengthDays: 14, goalSteps: 10_000 });
   await advanceClockTo(getSceneMs());
   await signInWithSteps(device, maya, 10_480);
 

@@ -8,8 +8,7 @@ import {
   type ChallengeOptions,
   createUser,
   fakeClock,
-  hostChallenge,
-  joinAndPay,
+  hostGroup,
   readEntry,
   type ScenarioUser,
   uploadSteps,
@@ -25,17 +24,6 @@ interface Group {
 
 export function createUsers(names: string[]): Promise<ScenarioUser[]> {
   return Promise.all(names.map((name) => createUser(name)));
-}
-
-/** The first of `users` hosts, and the others join in order. */
-export async function hostGroup(
-  [host, ...guests]: ScenarioUser[],
-  options?: ChallengeOptions,
-): Promise<Challenge> {
-  if (!host) throw new Error('users is empty');
-  const challenge = await hostChallenge(host, options);
-  for (const guest of guests) await joinAndPay(guest, challenge);
-  return challenge;
 }
 
 export async function createGroup(names: string[], options?: ChallengeOptions): Promise<Group> {

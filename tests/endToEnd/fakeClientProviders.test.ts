@@ -12,7 +12,7 @@ import {
   describeClientPaymentService,
   describeClientSubscriptionService,
   type SheetAnswer,
-} from './clientServiceContracts';
+} from '../contract/clientServiceContracts';
 
 // The app's fakes reach the dev handlers in this process, and not through the Functions emulator.
 jest.mock('../../dev/fakes/fakeContext', () => ({ callProvider: jest.fn() }));
