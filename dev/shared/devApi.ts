@@ -8,8 +8,7 @@ export const DEV_PORTS = { auth: 9099, firestore: 8080, functions: 5001, smtp: 2
 export const DEV_INVITE_BASE_URL = `http://${DEV_HOST}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/${DEV_REGION}/invitePage`;
 
 /** `timeout_before` rejects without moving money. `timeout_after` moves the money, then rejects. */
-export const PROVIDER_OUTCOMES = ['succeed', 'fail', 'timeout_before', 'timeout_after'] as const;
-export type ProviderOutcome = (typeof PROVIDER_OUTCOMES)[number];
+export type ProviderOutcome = 'succeed' | 'fail' | 'timeout_before' | 'timeout_after';
 
 /** How the fake providers answer the functions. */
 export interface ProviderBehavior {

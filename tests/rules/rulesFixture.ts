@@ -23,7 +23,7 @@ export const MEMBERS = [
   'refunded',
   'host',
 ] as const;
-export const ROLES = [...MEMBERS, 'signedOut', 'deleted', 'password'] as const;
+const ROLES = [...MEMBERS, 'signedOut', 'deleted', 'password'] as const;
 export type Role = (typeof ROLES)[number];
 
 const ENTRY_STATES = {

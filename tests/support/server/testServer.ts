@@ -54,7 +54,7 @@ export const services = {
   hashSecret: 'test-hash-secret',
 } satisfies Services;
 
-export async function resetServer(): Promise<void> {
+async function resetServer(): Promise<void> {
   nowMs = INITIAL_TIME_MS;
   faults = {};
   sentEmails.length = 0;
