@@ -4,9 +4,9 @@ import path from 'node:path';
 
 import type { Metafile } from 'esbuild';
 
-import { PLACEHOLDER_ENVIRONMENT } from '../tests/native/placeholderEnvironment';
-import { startProcess } from '../dev/scripts/launcher/childProcess';
-import { ARTIFACTS_DIRECTORY, ROOT_DIRECTORY, ScriptError } from '../dev/scripts/launcher/script';
+import { PLACEHOLDER_ENVIRONMENT } from '../../../tests/native/placeholderEnvironment';
+import { startProcess } from './childProcess';
+import { ARTIFACTS_DIRECTORY, ROOT_DIRECTORY, ScriptError } from './script';
 
 const OUTPUT_DIRECTORY = path.join(ARTIFACTS_DIRECTORY, 'bundles');
 const METAFILE_PATH = path.join(ARTIFACTS_DIRECTORY, 'functions-metafile.json');
