@@ -46,7 +46,9 @@ const handlers: { [Name in CallableName]: Handler<Name, CallContext> } = {
   confirmStake: requireAccount(confirmStake),
   discardEntry: requireAccount(discardEntry),
   cancelChallenge: requireAccount(cancelChallenge),
-  submitDayResult: requireAccount(submitDayResult),
+  // The most frequent call reads the account with its other documents, which saves a round trip.
+  submitDayResult: (services, context, request) =>
+    submitDayResult(services, requireCaller(context), request),
   confirmResults: requireAccount(confirmResults),
   markResultSeen: requireAccount(markResultSeen),
   refreshPayoutAccount: requireAccount(refreshPayoutAccount),

@@ -39,7 +39,7 @@ export interface AnonymousCaller {
   ipAddress: string;
 }
 
-/** A user whose token came from `verifyCode` and whose account exists. */
+/** A user whose token came from `verifyCode`. */
 export interface Caller {
   userId: string;
 }

@@ -12,10 +12,10 @@ import {
 } from '@stakewalk/domain';
 
 import type { Caller, Services } from '../services';
-import { getEntryRef } from '../shared/documents';
+import { getChallengeRef, getEntryRef, getUserRef, readDocuments } from '../shared/documents';
 import { raiseFlag } from '../shared/operatorFlags';
+import { requireActiveUser } from '../users/accounts';
 import { createDayResult } from './dayResults';
-import { requireEntry } from './entries';
 import { updateParticipant } from './participants';
 
 export async function submitDayResult(
@@ -27,8 +27,14 @@ export async function submitDayResult(
   const nowMs = services.clock.now();
 
   const result = await services.firestore.runTransaction(async (transaction) => {
-    const { entry, challenge } = await requireEntry(services, { challengeId, userId }, transaction);
-    if (entry.paymentRef === null) throw new Refusal('entry_not_found');
+    const [user, entry, challenge] = await readDocuments(
+      transaction,
+      getUserRef(services, userId),
+      getEntryRef(services, { challengeId, userId }),
+      getChallengeRef(services, challengeId),
+    );
+    requireActiveUser(user);
+    if (!challenge || !entry || entry.paymentRef === null) throw new Refusal('entry_not_found');
     if (dayIndex >= challenge.lengthDays) throw new Refusal('day_out_of_range');
     if (steps > MAX_DAILY_STEPS) {
       raiseFlag(services, transaction, 'steps_over_limit', entry, { dayIndex, steps });
