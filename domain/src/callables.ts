@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { displayNameSchema, emailSchema, signInCodeSchema } from './input/identity';
 import { inviteCodeSchema } from './input/invite';

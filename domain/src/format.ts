@@ -1,7 +1,9 @@
-const integerFormat = new Intl.NumberFormat('en-US');
+/** Created on first use, because loading the locale data would slow every function's cold start. */
+let integerFormat: Intl.NumberFormat | undefined;
 
 /** `8000` becomes `8,000`. */
 export function formatInteger(value: number): string {
+  integerFormat ??= new Intl.NumberFormat('en-US');
   return integerFormat.format(value);
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const REFUSAL_CODES = [
   'not_signed_in',

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { DISPLAY_NAME_LENGTH, SIGN_IN_CODE_LENGTH } from '../limits';
 import { createTextSchema } from './inputErrors';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The message of every issue that a text schema reports. The app maps each to a sentence. */
 export const INPUT_ERROR_CODES = [

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { GROUP_BUY_IN_CENTS, MAX_DAILY_STEPS, SOLO_GOAL_STEPS, SOLO_STAKE_CENTS } from '../limits';
 import { createTextSchema, type InputErrorCode, type ParseResult } from './inputErrors';
