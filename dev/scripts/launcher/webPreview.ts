@@ -17,15 +17,18 @@ export interface WebPreview {
   stop: () => Promise<void>;
 }
 
-/** Exports the dev entry for the web and serves it on a free loopback port. */
-export async function startWebPreview(): Promise<WebPreview> {
+export async function exportWebPreview(): Promise<void> {
   const exitCode = await startExpoCli(
-    ['export', '--platform=web', `--output-dir=${OUTPUT_DIRECTORY}`],
+    ['export', '--platform=web', '--no-minify', `--output-dir=${OUTPUT_DIRECTORY}`],
     // Under Jest NODE_ENV is `test`, in which Babel leaves out transforms that the bundle needs.
     { stdio: ['ignore', 'ignore', 'inherit'], env: { NODE_ENV: 'production' } },
   ).exit;
   if (exitCode !== 0) throw new ScriptError(`expo export exited with code ${exitCode}.`);
+}
 
+/** Exports the dev entry for the web and serves it on a free loopback port. */
+export async function startWebPreview(): Promise<WebPreview> {
+  await exportWebPreview();
   const server = createServer(sirv(OUTPUT_DIRECTORY, { single: true })).listen(0, DEV_HOST);
   await once(server, 'listening');
   return {

@@ -66,7 +66,12 @@ export function findButton(name: Name) {
 /** Waits until the control exists and is enabled. `userEvent.press` would add 130 ms. */
 export async function pressControl(role: string, name: Name): Promise<void> {
   // One step, so that the control cannot be replaced between the query and the press.
-  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })), POLLING);
+  await waitFor(() => {
+    // `getByRole` would format the whole tree for its error on every poll.
+    const control = screen.queryByRole(role, { name, disabled: false });
+    if (!control) throw new Error(`No enabled ${role} has the name ${String(name)}`);
+    fireEvent.press(control);
+  }, POLLING);
   assertControlsAccessible();
 }
 
