@@ -27,9 +27,11 @@ const VARIANTS = [
 export async function captureVariants(page: Page, stateName: string, isScrolledToEnd: boolean) {
   const session = await page.context().newCDPSession(page);
   for (const { name, colorScheme, viewport, top, bottom } of VARIANTS) {
+    // React Native Web misses a change of color scheme in a frame in which it also renders a resize.
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } });
     await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_MS);
     await scrollFrontScreen(page, isScrolledToEnd ? Number.MAX_SAFE_INTEGER : 0);
     await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, name, `${stateName}.png`) });

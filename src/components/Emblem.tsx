@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { BRAND_COLORS, type Tone } from '@/theme/colors';
 import { RADII } from '@/theme/metrics';
 import { useThemeColors } from '@/theme/useThemeColors';
@@ -9,8 +10,6 @@ import { useThemeColors } from '@/theme/useThemeColors';
 import { BrandGradient } from './BrandGradient';
 import { Icon, type IconName } from './Icon';
 
-const MAX_WINDOW_HEIGHT_FRACTION = 0.28;
-const SHORT_WINDOW_HEIGHT = 700;
 const SHORT_WINDOW_SCALE = 0.62;
 
 interface EmblemProps {
@@ -22,7 +21,6 @@ interface EmblemProps {
 
 /** An icon inside concentric rings. It shrinks on short screens to leave room for the text. */
 export function Emblem({ icon, size: fullSize = 190, tone = 'accent' }: EmblemProps) {
-  const { height } = useWindowDimensions();
   const colors = useThemeColors();
   const { foreground, background } = colors.tones[tone];
   const animationProgress = useAnimatedFraction(1);
@@ -30,10 +28,7 @@ export function Emblem({ icon, size: fullSize = 190, tone = 'accent' }: EmblemPr
     transform: [{ scale: 0.85 + 0.15 * animationProgress.get() }],
   }));
 
-  const size = Math.min(
-    height < SHORT_WINDOW_HEIGHT ? fullSize * SHORT_WINDOW_SCALE : fullSize,
-    height * MAX_WINDOW_HEIGHT_FRACTION,
-  );
+  const size = useIsShortWindow() ? fullSize * SHORT_WINDOW_SCALE : fullSize;
   const isBrand = tone === 'accent';
   const ringColor = isBrand ? BRAND_COLORS.primary : foreground;
   const getDiameter = (fraction: number) => ({ width: size * fraction, height: size * fraction });

@@ -65,15 +65,17 @@ export function PagedListScreen<Item>(props: PagedListScreenProps<Item>) {
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
         ListHeaderComponent={listHeader ? <View style={styles.spaced}>{listHeader}</View> : null}
         ListEmptyComponent={
-          query.data && !hasNextPage ? (
-            <View style={!listHeader && styles.empty}>{emptyView}</View>
-          ) : (
-            <QueryFallback
-              query={query}
-              shapes={itemShape === 'card' ? ['card', 'card', 'card'] : ['rows']}
-              isCompact={Boolean(listHeader)}
-            />
-          )
+          <View style={!listHeader && !query.isLoading && styles.empty}>
+            {query.data && !hasNextPage ? (
+              emptyView
+            ) : (
+              <QueryFallback
+                query={query}
+                shapes={itemShape === 'card' ? ['card', 'card', 'card'] : ['rows']}
+                isCompact={Boolean(listHeader)}
+              />
+            )}
+          </View>
         }
         ListFooterComponent={
           <View style={itemShape === 'rows' && styles.footer}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
-import { GAP, GUTTER } from '@/theme/metrics';
+import { GAP } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { Emblem } from './Emblem';
@@ -39,5 +39,5 @@ export function StatusView({ icon, tone, title, message, isCompact, children }: 
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: GAP, paddingVertical: GAP },
-  text: { gap: 8, paddingHorizontal: GUTTER, marginTop: 4, marginBottom: GAP },
+  text: { gap: 8, maxWidth: 326, alignSelf: 'center', marginTop: 4, marginBottom: GAP },
 });

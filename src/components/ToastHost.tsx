@@ -4,7 +4,8 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { describeError } from '@/text/errorText';
 import { DARK_COLORS, type Tone } from '@/theme/colors';
-import { GAP, GUTTER, RADII } from '@/theme/metrics';
+import { GAP, RADII } from '@/theme/metrics';
+import { useThemeColors } from '@/theme/useThemeColors';
 
 import { Banner } from './Banner';
 
@@ -34,9 +35,10 @@ export function ToastHost() {
 }
 
 function ToastBanner({ tone, message }: { tone: ToastTone; message?: string }) {
+  const backgroundColor = useThemeColors().tones[tone].background;
   if (!message) return null;
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, { backgroundColor }]}>
       <Banner tone={tone} message={message} isAnnounced={false} />
     </View>
   );
@@ -45,7 +47,10 @@ function ToastBanner({ tone, message }: { tone: ToastTone; message?: string }) {
 const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
-    marginHorizontal: GUTTER,
+    justifyContent: 'center',
+    // Covers a screen's header whole, so that no part of its title shows around the toast.
+    minHeight: 62,
+    marginHorizontal: 8,
     borderRadius: RADII.input,
     boxShadow: DARK_COLORS.cardShadow,
   },

@@ -15,6 +15,7 @@ import { FormTextInput } from '@/components/FormTextInput';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useIncomingLink } from '@/context/IncomingLinkContext';
 import { useServices } from '@/context/ServicesContext';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ScreenProps } from '@/navigation/routes';
 import { callFunction } from '@/services/firebase/firebaseClient';
 import { DarkSurfaceContext } from '@/theme/useThemeColors';
@@ -24,8 +25,9 @@ import { LegalLinks } from './components/LegalLinks';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { firebase } = useServices();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { link } = useIncomingLink();
-  const { control, handleSubmit } = useForm({
+  const isInvited = useIncomingLink().link?.screen === 'Invite';
+  const isShortWindow = useIsShortWindow();
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(requestSchemas.requestCode),
     defaultValues: { email: '' },
   });
@@ -34,6 +36,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     onSuccess: (_, request) => navigation.navigate('CodeEntry', request),
   });
   const submitForm = () => void handleSubmit((request) => codeRequest.mutate(request))();
+  const hasMessage = isInvited || codeRequest.isError || formState.errors.email !== undefined;
   const lastRequest = codeRequest.variables;
 
   return (
@@ -41,6 +44,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <ScrollScreen
         footer={
           <>
+            {isInvited && (
+              <Banner tone="accent" icon="ticket" message={t('signIn.inviteWaiting')} />
+            )}
             <FormTextInput
               control={control}
               name="email"
@@ -72,7 +78,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         }
       >
         <View style={styles.brand}>
-          <Emblem icon="footsteps" size={250} />
+          {!(isShortWindow && hasMessage) && <Emblem icon="footsteps" size={250} />}
           <AppText variant="amount" role="heading" isCentered style={styles.wordmark}>
             {t('signIn.wordmark')}
           </AppText>
@@ -80,9 +86,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             {t('signIn.tagline')}
           </AppText>
         </View>
-        {link?.screen === 'Invite' && (
-          <Banner tone="accent" icon="ticket" message={t('signIn.inviteWaiting')} />
-        )}
       </ScrollScreen>
     </DarkSurfaceContext>
   );

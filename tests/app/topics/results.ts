@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 
 import { callDevFunction } from '../../../dev/shared/devClient';
 import {
@@ -114,22 +115,22 @@ describe('every ending', () => {
 
   prepareBackend(async () => {
     const rival = await createUser('Theo');
-    const plays = [];
+    const groups = [];
     for (const [index, { name, terms, dailySteps }] of ENDINGS.entries()) {
       const user = await createUser(`Walker${index}`);
       if (name.endsWith('won')) await setPayoutStatus(user, 'active');
       if (terms.type === 'solo') await setSubscriptionStatus(user, 'active');
       const users = [user, rival].slice(0, dailySteps.length);
-      plays.push({
+      groups.push({
         users,
         dailySteps,
         challenge: await hostGroup(users, { lengthDays: 1, ...terms }),
       });
       usersByEnding[name] = user;
     }
-    await advanceToDay(plays[0].challenge, 0);
-    await Promise.all(plays.map((play) => uploadGroupSteps(play, play.dailySteps)));
-    await advanceClockTo(plays[0].challenge.cutoffMs);
+    await advanceToDay(groups[0].challenge, 0);
+    await Promise.all(groups.map((group) => uploadGroupSteps(group, group.dailySteps)));
+    await advanceClockTo(groups[0].challenge.cutoffMs);
   });
 
   test.each(ENDINGS)(
@@ -154,6 +155,15 @@ describe('every ending', () => {
     await pressButton(/Goal missed/);
 
     await expectText(/went to those who finished/);
+  });
+
+  test('Contact support on a result names the challenge', async () => {
+    await launchSignedIn(usersByEnding.lost);
+    await pressButton(/Goal missed/);
+
+    await pressButton('Contact support');
+
+    expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/challenge%20[\da-f-]{36}$/));
   });
 
   test('a rematch opens the form with the same terms', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 
 import {
   createUser,
@@ -42,6 +43,14 @@ test('a failed save is shown and keeps the typed name', async () => {
 
   await expectText(/We couldn’t reach Stakewalk/);
   expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Zoë');
+});
+
+test('Contact support opens an email', async () => {
+  await launchSignedIn(maya);
+
+  await openSetting('Contact support');
+
+  expect(openURL).toHaveBeenCalledWith('mailto:support@example.com?subject=Stakewalk%20support');
 });
 
 test('each state of step access has its own explanation and way out', async () => {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@stakewalk/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
@@ -10,6 +11,7 @@ import {
   expectNoText,
   expectStored,
   expectText,
+  fakeClock,
   findButton,
   launchSignedIn,
   openSetting,
@@ -114,6 +116,15 @@ describe('syncing', () => {
 
     expect(screen.queryByText(/We can’t accept/)).toBeNull();
     expect(device.network.listCalls('submitDayResult')).toMatchObject([{ steps: 100_001 }]);
+  });
+
+  test("a day that has started only by the phone's clock is refused, with the cause", async () => {
+    const device = await launchSynced();
+    const clock = { ...fakeClock, now: () => fakeClock.now() + DAY_MS };
+
+    await device.launch({ services: { clock } });
+
+    await expectText(/That day hasn’t started yet/);
   });
 
   test('What left your phone lists the totals that the server holds', async () => {

@@ -17,7 +17,8 @@ import { GUTTER } from '@/theme/metrics';
 import type { TodayFocus } from '../todayFocus';
 import { describeTodayFocus } from '../todayText';
 
-const RING_WINDOW_FRACTION = 0.38;
+/** The ring takes half of the window's width after this many points of margins and gaps. */
+const HERO_SPACING = 96;
 const MAX_RING_SIZE = 156;
 /** From this text scale on, the text goes below the ring. */
 const STACKED_FONT_SCALE = 1.4;
@@ -67,7 +68,7 @@ export function TodayCard({ focus, nowMs }: { focus: TodayFocus; nowMs: EpochMs 
 }
 
 function StepRing({ focus, steps }: { focus: TodayFocus; steps: number | null }) {
-  const size = Math.min(useWindowDimensions().width * RING_WINDOW_FRACTION, MAX_RING_SIZE);
+  const size = Math.min((useWindowDimensions().width - HERO_SPACING) / 2, MAX_RING_SIZE);
   const { goalSteps } = focus.participation.challenge;
   const spokenValue =
     steps === null

@@ -21,7 +21,7 @@ export function UnpaidListItem({
     <Card>
       <TermsRow
         terms={challenge}
-        subtitle={joinPhrases(t(`challenge.types.${challenge.type}`), formatDateSpan(challenge))}
+        subtitle={joinPhrases(formatDateSpan(challenge), t(`challenge.types.${challenge.type}`))}
         amount={formatShortMoney(entry.stakeCents)}
         amountLabel={t('challenge.stake')}
       />
